@@ -1,0 +1,25 @@
+/** Every stated size limit, for forms, files and the server alike. Lengths count code points. */
+export const LIMITS = {
+  yen: 10_000_000,
+  units: 1_000_000,
+  rateSide: 100_000,
+  games: 1_000_000,
+  count: 1_000_000,
+  sessions: 100_000,
+  tags: 20,
+  tagLength: 40,
+  noteLength: 2_000,
+  placeNameLength: 100,
+  cabinetLength: 16,
+  setupNameLength: 16,
+  buttons: 24,
+  states: 8,
+  combinedRates: 8,
+  memoFields: 20,
+  cardButtons: 4,
+  corners: 16,
+  /** A session keeps the buttons, states and fields that its machine's setup has since dropped. */
+  keptButtons: 96,
+  keptStates: 32,
+  keptMemoValues: 40,
+} as const;
