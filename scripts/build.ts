@@ -9,7 +9,7 @@ import type { BuildPart } from './build-part';
 import { serverPart } from './build-server';
 import { webPart } from './build-web';
 
-const COMMON_INPUTS = ['core/src/**', '{,core/}package.json', 'package-lock.json'];
+const COMMON_INPUTS = ['core/src/**', 'core/package.json', 'package-lock.json'];
 const NEVER_INPUTS = [
   '**/node_modules/**',
   '**/testing/**',
