@@ -1,18 +1,45 @@
 import type { ExpoConfig } from 'expo/config';
 
+// Settings for signing under your own team: see docs/iphone.md.
+const bundleId = process.env.APP_BUNDLE_ID || 'app.pachinkoledger';
+const appGroup = process.env.APP_GROUP || `group.${bundleId}`;
+const appleTeamId = process.env.APPLE_TEAM_ID || undefined;
+
 const config: ExpoConfig = {
+  // In ASCII, because Xcode's target is named after it.
   name: 'Pachinko Ledger',
   slug: 'pachinko-ledger',
   scheme: 'pachinko-ledger',
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  locales: { ja: { ios: { CFBundleDisplayName: '収支帳' }, android: { app_name: '収支帳' } } },
   ios: {
-    bundleIdentifier: 'app.pachinkoledger',
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    bundleIdentifier: bundleId,
+    appleTeamId,
+    // Buttons on a Live Activity need iOS 17.
+    deploymentTarget: '17.0',
+    usesAppleSignIn: true,
+    entitlements: { 'com.apple.security.application-groups': [appGroup] },
+    infoPlist: {
+      CounterAppGroup: appGroup,
+      NSSupportsLiveActivities: true,
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
-  android: { package: 'app.pachinkoledger' },
+  android: { package: bundleId.replaceAll('-', '_') },
   web: { bundler: 'metro', output: 'single' },
+  experiments: { inlineModules: { watchedDirectories: ['native'] } },
+  plugins: [
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-localization', { supportedLocales: ['ja', 'en'] }],
+    // Its own Android backup rules would leave the ledger out.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    'expo-apple-authentication',
+    'expo-sharing',
+    '@bacons/apple-targets',
+    './plugins/with-ledger-capacity',
+  ],
 };
 
 export default config;
