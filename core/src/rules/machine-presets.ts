@@ -114,9 +114,11 @@ export const setupFor = (
   machines: Ledger['machines'],
   machine: PlaceRef | undefined,
   gameType: GameType
-): MachineSetup =>
-  machines.get(machine?.id ?? NO_MACHINE_IDS[gameType])?.setup ??
-  PRESETS[familyOf(machine, gameType)];
+): MachineSetup => {
+  const saved = machines.get(machine?.id ?? NO_MACHINE_IDS[gameType]);
+
+  return saved?.setup ?? PRESETS[familyOf(saved ?? machine, gameType)];
+};
 
 export const buttonsOf = (setup: MachineSetup, stateKey: string): CounterButton[] =>
   setup.buttons.filter((button) => button.stateKeys.includes(stateKey));
