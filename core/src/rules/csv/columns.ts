@@ -1,6 +1,6 @@
 import type { MemoField } from '../../schemas/machine';
 import { LIMITS } from '../limits';
-import { foldText } from './text';
+import { plainForm } from './text';
 
 /** The export's header, in order. An import reads every file into these same columns. */
 export const COLUMNS = [
@@ -54,7 +54,7 @@ const OTHER_HEADERS: Partial<Record<ColumnRole, string>> = {
 };
 
 const foldHeader = (header: string): string =>
-  foldText(header)
+  plainForm(header)
     .replace(/[([](?:円|¥|\\|yen|jpy)[)\]]$/, '')
     .replace(/[_\-"]/g, '');
 
@@ -70,7 +70,7 @@ const MEMO_HEADER = /^\s*memo[_ ](number|text):(.+)$/is;
 
 export const roleOfHeader = (header: string): ColumnRole => {
   if (MEMO_HEADER.test(header)) return 'memo';
-  if (OUT_IN_YEN.test(foldText(header))) return 'return_yen';
+  if (OUT_IN_YEN.test(plainForm(header))) return 'return_yen';
   return ROLES.get(foldHeader(header)) ?? 'unused';
 };
 
@@ -78,9 +78,9 @@ export type MemoColumn = Pick<MemoField, 'label' | 'type'>;
 
 export const memoHeader = ({ label, type }: MemoColumn): string => `memo_${type}:${label}`;
 
-/** Any column can be kept as a memo field, under its own header. */
-export const memoColumnOf = (header: string): MemoColumn => {
-  const [, type, label = header.trim()] = MEMO_HEADER.exec(header) ?? [];
+/** Any column can be kept as a memo field, under its header or else its number. */
+export const memoColumnOf = (header: string, index: number): MemoColumn => {
+  const [, type, label = header.trim() || String(index + 1)] = MEMO_HEADER.exec(header) ?? [];
 
   return {
     label: [...label].slice(0, LIMITS.setupNameLength).join(''),

@@ -5,15 +5,15 @@ import type { Store } from '../../schemas/store';
 import { DEFAULT_CORNERS } from '../corner';
 import { asUuid } from './row-ids';
 import type { PlaceCells } from './row-reader';
-import { foldText, remembering } from './text';
+import { plainForm, remembering } from './text';
 
-export type DirectoryStore = Pick<Store, 'id' | 'name' | 'prefecture' | 'city'>;
-export type CatalogMachine = Pick<Machine, 'id' | 'name' | 'gameType'>;
+type StoreEntry = Pick<Store, 'id' | 'name' | 'prefecture' | 'city'>;
+type MachineEntry = Pick<Machine, 'id' | 'name' | 'gameType'>;
 
 export interface ImportContext {
   ledger: Ledger;
-  directory: readonly DirectoryStore[];
-  catalog: readonly CatalogMachine[];
+  directory: readonly StoreEntry[];
+  catalog: readonly MachineEntry[];
   now: number;
   newId: () => string;
 }
@@ -24,7 +24,7 @@ const indexByName = <Entry extends Place>(entries: Iterable<Entry>): Map<string,
   const index = new Map<string, Entry[]>();
 
   for (const entry of entries) {
-    const name = foldText(entry.name);
+    const name = plainForm(entry.name);
 
     index.set(name, [...(index.get(name) ?? []), entry]);
   }
@@ -48,7 +48,9 @@ const createFinder = <Entry extends Place>(
     if (byId) return byId;
 
     const named = (index: Map<string, Entry[]>): Entry[] =>
-      (index.get(foldText(name)) ?? []).filter((entry) => !gameType || entry.gameType === gameType);
+      (index.get(plainForm(name)) ?? []).filter(
+        (entry) => !gameType || entry.gameType === gameType
+      );
     const mine = named(ownByName);
     // Two machines of one name and different types leave the type open.
     const isOneType = mine.every((entry) => entry.gameType === mine[0]?.gameType);
@@ -80,14 +82,14 @@ const perPlace = <Value>(
 /** Links a file's stores and machines. A session keeps the name as its file spells it. */
 export const createPlaceLinker = (context: ImportContext): PlaceLinker => {
   const { ledger, now } = context;
-  const findStore = createFinder<DirectoryStore>(ledger.stores, context.directory);
-  const findMachine = createFinder<CatalogMachine>(ledger.machines, context.catalog);
+  const findStore = createFinder<StoreEntry>(ledger.stores, context.directory);
+  const findMachine = createFinder<MachineEntry>(ledger.machines, context.catalog);
   const newStores = new Map<string, Store>();
   const newMachines = new Map<string, Machine>();
   const madeIds = new Map<string, string>();
 
   const privateId = (kind: string, { id, name }: PlaceCells): string => {
-    const key = `${kind}:${foldText(name)}`;
+    const key = `${kind}:${plainForm(name)}`;
     const made = asUuid(id) ?? madeIds.get(key) ?? context.newId();
 
     madeIds.set(key, made);
@@ -103,7 +105,7 @@ export const createPlaceLinker = (context: ImportContext): PlaceLinker => {
       name,
       prefecture = '',
       city = '',
-    }: PlaceRef & Partial<DirectoryStore> = found ?? {
+    }: PlaceRef & Partial<StoreEntry> = found ?? {
       id: privateId('store', cells),
       name: cells.name,
     };

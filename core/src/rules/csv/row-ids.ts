@@ -1,7 +1,7 @@
 import CRC32 from 'crc-32';
 
 import type { RowValues } from './row-reader';
-import { foldText, remembering } from './text';
+import { plainForm, remembering } from './text';
 
 const UUID = /^[\da-f]{8}-[\da-f]{4}-[1-8][\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/;
 
@@ -24,7 +24,7 @@ const hex = (value: number, length: number): string =>
  */
 export const createRowIds = (): ((row: RowValues) => string) => {
   const timesSeen = new Map<string, number>();
-  const checksumOf = remembering((name) => CRC32.str(foldText(name)));
+  const checksumOf = remembering((name) => CRC32.str(plainForm(name)));
 
   const countOf = (key: string): number => {
     const count = timesSeen.get(key) ?? 0;

@@ -68,7 +68,7 @@ export const createRowReader = (
 ): ((row: TableRow) => RowValues) => {
   const columns: Partial<Record<Column, number>> = Object.fromEntries(roles.map((r, i) => [r, i]));
   const memoColumns = roles.flatMap((role, index) =>
-    role === 'memo' ? [{ index, ...memoColumnOf(headers?.[index]?.trim() || `${index + 1}`) }] : []
+    role === 'memo' ? [{ index, ...memoColumnOf(headers?.[index] ?? '', index) }] : []
   );
   const isOwnExport = roles.includes('machine_id') && roles.includes('lend_units');
   const dateOf = remembering(parseDateCell);
@@ -90,21 +90,20 @@ export const createRowReader = (
   };
 
   const checked = (text: string, role: ColumnRole, limit: number): string => {
-    const cause = textFault(text, limit);
+    const cause = text && textFault(text, limit);
 
     return cause ? (refuse(cause, role, text, limit) ?? '') : text;
   };
 
-  // Spaces around free text are padding in a sheet, but the player's own in our export.
+  // Spaces after a text are padding in a sheet, but the player's own in our export.
   const freeText = (index: number | undefined): string => {
-    const written = index === undefined ? '' : (row.cells[index] ?? '');
-    const trimmed = written.trim();
+    const written = index === undefined ? undefined : row.cells[index];
 
-    return trimmed && unescapeFormula(isOwnExport ? written : trimmed);
+    return written ? unescapeFormula(isOwnExport ? written.trimStart() : written.trim()) : '';
   };
 
   const text = (role: Column, limit: number): string =>
-    checked(unescapeFormula(cell(role)), role, limit);
+    checked(freeText(columns[role]), role, limit);
 
   const signed = (role: Column, unit: AmountUnit, limit: number): number | undefined => {
     const amount = parseAmountCell(cell(role), unit, limit);
@@ -182,7 +181,7 @@ export const createRowReader = (
     const endTime = time('end_time');
     const games = amount('games', 'games');
     const cabinet = text('cabinet', LIMITS.cabinetLength);
-    const note = checked(freeText(columns.note), 'note', LIMITS.noteLength);
+    const note = text('note', LIMITS.noteLength);
 
     if (returnYen !== undefined) values.returnYen = returnYen;
     if (startTime) values.startTime = startTime;

@@ -3,7 +3,7 @@ import { parseDateCell } from './date-cell';
 import { knownHeaderCount } from './layout';
 import type { RowCause, RowValues } from './row-reader';
 import type { TableRow } from './table';
-import { foldText } from './text';
+import { plainForm } from './text';
 import { parseAmountCell } from './value-cells';
 
 const TOTAL_LABEL =
@@ -13,13 +13,10 @@ const RETURN_AND_INVEST: readonly ColumnRole[] = ['invest', 'out', 'return_yen']
 /** A total row or a repeated header. A store named 合計 on a dated row is still a session. */
 export const isSummaryRow = ({ cells }: TableRow, { play }: RowValues): boolean => {
   if (play.date) return false;
-  const filled = cells.filter((cell) => cell.trim() !== '');
+  const filled = cells.filter((cell) => cell.trim() !== '' && cell.trim() !== play.note);
 
   if (filled.some((cell) => parseDateCell(cell) !== 'notDate')) return false;
-  return (
-    filled.slice(0, 2).some((cell) => TOTAL_LABEL.test(foldText(cell))) ||
-    knownHeaderCount(filled) >= 3
-  );
+  return filled.some((cell) => TOTAL_LABEL.test(plainForm(cell))) || knownHeaderCount(filled) >= 3;
 };
 
 /** A sheet's prepared row: at most a date, and the zeros that its formulas show. */

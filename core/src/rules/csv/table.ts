@@ -20,6 +20,7 @@ export interface Table extends Layout {
 }
 
 const DELIMITERS = [',', '\t', ';', '|'];
+const ESCAPE = 0x1b;
 const HEAD_LENGTH = 64 * 1024;
 const CHUNK_LENGTH = 256 * 1024;
 // Leaves room for titles and total rows beside a full ledger.
@@ -30,7 +31,8 @@ const MOST_LINES = 2 ** 20;
 const decode = (bytes: Uint8Array): string => {
   const from = Encoding.detect(bytes, ['UTF16', 'UTF8', 'SJIS']);
 
-  if (!from) throw new FileRefusal(bytes.length > 0 ? 'notText' : 'notLedger');
+  // An escape code makes UTF-8 pass for Shift_JIS, which would garble every name.
+  if (!from || (from === 'SJIS' && bytes.includes(ESCAPE))) throw new FileRefusal('notText');
   return Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' });
 };
 
@@ -88,6 +90,7 @@ function* parseRows(text: string, delimiter: string): Task<TableRow[]> {
 
 /** Throws a `FileRefusal` unless the file looks like a ledger. */
 export function* readTable(bytes: Uint8Array): Task<Table> {
+  if (bytes.length === 0) throw new FileRefusal('notLedger');
   if (bytes.length > FILE_LIMITS.csvBytes) throw new FileRefusal('tooLarge');
 
   // Files that were joined or edited by hand mix their line endings.

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { textSchema, type GameType } from '../../schemas/primitives';
 import { parseSignedAmount, type NumberFault } from '../typed-number';
-import { foldText } from './text';
+import { plainForm } from './text';
 
 export type AmountFault = NumberFault | 'ambiguousNumber' | 'wrongUnit';
 export type AmountUnit = 'yen' | 'units' | 'games';
@@ -25,7 +25,7 @@ export const parseAmountCell = (
   if (text === '') return undefined;
   if (DIGITS.test(text)) return Math.abs(+text) > limit ? 'tooLarge' : +text + 0;
 
-  const spelling = foldText(text);
+  const spelling = plainForm(text);
   if (DASH.test(spelling)) return undefined;
   if (OTHER_UNIT[unit].test(spelling)) return 'wrongUnit';
   if (POINT_OR_THOUSANDS.test(spelling)) return 'ambiguousNumber';
@@ -39,7 +39,7 @@ export const parseAmountCell = (
 };
 
 export const parseGameTypeCell = (text: string): GameType | 'notGameType' => {
-  const spelling = foldText(text);
+  const spelling = plainForm(text);
 
   // パチスロ and pachislot name slots, so they are looked for first.
   if (/スロ|すろ|slo|^s$/.test(spelling)) return 'slot';
