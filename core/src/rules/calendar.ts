@@ -26,3 +26,9 @@ export const monthOf = (day: string): string => day.slice(0, 7);
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: string): number => (((dayNumber(day) + 4) % 7) + 7) % 7;
+
+export const shiftMonth = (month: string, by: number): string => {
+  const index = +month.slice(0, 4) * 12 + (+month.slice(5, 7) - 1) + by;
+
+  return `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
+};

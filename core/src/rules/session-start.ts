@@ -1,0 +1,84 @@
+import type { Ledger } from '../schemas/ledger';
+import type { GameType } from '../schemas/primitives';
+import type { Session } from '../schemas/session';
+import type { Corner, Store } from '../schemas/store';
+import { localDay } from './calendar';
+import { cornerKey, cornerOf, DEFAULT_CORNERS } from './corner';
+import { newestFirst } from './timeline';
+
+// An import's creation order says nothing about play, so imported sessions go by date and rank last.
+const wasUsedLater = (a: Session, b: Session): boolean => {
+  if (a.isOutsideStored !== b.isOutsideStored) return !a.isOutsideStored;
+  return a.isOutsideStored ? newestFirst(a, b) < 0 : a.createdAt >= b.createdAt;
+};
+
+export const lastUsedSession = (
+  ledger: Ledger,
+  matches: (session: Session) => boolean = () => true
+): Session | undefined => {
+  let last: Session | undefined;
+
+  ledger.sessions.forEach((session) => {
+    if ((!last || wasUsedLater(session, last)) && matches(session)) last = session;
+  });
+  return last;
+};
+
+/** The store's present rates for the corner of `like`, or `like` itself where it has none. */
+const presentCorner = (store: Store | undefined, like: Corner): Corner =>
+  cornerOf(store?.corners.find((corner) => cornerKey(corner) === cornerKey(like)) ?? like);
+
+/** The corner last played at this store, or with no store, for a game type. */
+export const usualCorner = (
+  ledger: Ledger,
+  storeId: string | undefined,
+  gameType: GameType
+): Corner => {
+  const store = ledger.stores.get(storeId ?? '');
+  const last = lastUsedSession(
+    ledger,
+    (session) => session.gameType === gameType && session.store?.id === storeId
+  );
+  const first = store?.corners.find((corner) => corner.gameType === gameType);
+
+  return presentCorner(store, last ?? first ?? DEFAULT_CORNERS[gameType]);
+};
+
+const blankSession = (id: string, now: number): Omit<Session, keyof Corner> => ({
+  id,
+  date: localDay(new Date(now)),
+  investYen: 0,
+  investStored: 0,
+  carriedIn: 0,
+  outUnits: 0,
+  carriedOut: 0,
+  deposit: 0,
+  tags: [],
+  memo: [],
+  createdAt: now,
+  updatedAt: now,
+});
+
+/** An unsaved session for today, at the store, corner and machine last used. */
+export const newSession = (ledger: Ledger, id: string, now: number): Session => {
+  const last = lastUsedSession(ledger);
+  const store = ledger.stores.get(last?.store?.id ?? '');
+
+  return {
+    ...blankSession(id, now),
+    store: store ? { id: store.id, name: store.name } : last?.store,
+    machine: last?.machine,
+    ...presentCorner(store, last ?? DEFAULT_CORNERS.slot),
+  };
+};
+
+/** The unsaved session at the next machine, holding the units that `previous` carried out. */
+export const sessionAfterMove = (previous: Session, id: string, now: number): Session => ({
+  ...blankSession(id, Math.max(now, previous.createdAt + 1)),
+  date: previous.date,
+  store: previous.store,
+  ...cornerOf(previous),
+  carriedIn: previous.carriedOut,
+  startTime: previous.endTime,
+  previousId: previous.id,
+});
