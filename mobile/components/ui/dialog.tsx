@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Overlay } from '@/components/ui/overlay';
+import { Text } from '@/components/ui/text';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A centred box for a question or one input. Open while mounted. */
+export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => (
+  <Overlay place="centre" onClose={onClose}>
+    <View className="shrink rounded-xl bg-background" testID="dialog">
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {children}
+      </ScrollView>
+    </View>
+  </Overlay>
+);

@@ -1,0 +1,21 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ColorToken } from '@/lib/theme';
+import { usePalette } from '@/lib/use-palette';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorToken;
+}
+
+/** Decorative. The box keeps the layout still while the icon font loads. */
+export const Icon = ({ name, size = 20, color = 'foreground' }: IconProps): ReactElement => (
+  <View aria-hidden style={{ width: size, height: size }} className="items-center justify-center">
+    <Ionicons name={name} size={size} color={usePalette()[color]} />
+  </View>
+);

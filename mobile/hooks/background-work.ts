@@ -1,0 +1,6 @@
+import { followOtherTabs } from '@/state/ledger-state';
+
+/** Runs once, after the first screen is shown and the ledger is open. */
+export const startBackgroundWork = (): void => {
+  followOtherTabs();
+};

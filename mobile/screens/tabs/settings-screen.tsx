@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/ui/screen';
+
+const SettingsScreen = (): ReactElement => <Screen title="Settings">{null}</Screen>;
+
+export default SettingsScreen;
