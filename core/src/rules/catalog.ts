@@ -13,6 +13,9 @@ export interface DirectoryStore extends Searchable {
   city: string;
 }
 
+/** A private store or machine has a uuid, and a bundled one a short id. */
+export const isPrivateId = (id: string): boolean => id.length === 36;
+
 /** The bundled machine catalog, newest first. */
 export type MachineAsset = CatalogMachine[];
 
@@ -35,3 +38,13 @@ export const unpackStores = (asset: StoreAsset): DirectoryStore[] =>
       keys: [row[2], cityKeys].join(''),
     }))
   );
+
+/** Every maker, those with the most machines first. */
+export const makersOf = (machines: readonly CatalogMachine[]): string[] => {
+  const counts = new Map<string, number>();
+
+  for (const { maker } of machines) {
+    if (maker) counts.set(maker, (counts.get(maker) ?? 0) + 1);
+  }
+  return [...counts].sort((a, b) => b[1] - a[1]).map(([maker]) => maker);
+};

@@ -1,6 +1,7 @@
 import type { Ledger } from '../schemas/ledger';
 import type { Machine, MachineSetup, MachineState } from '../schemas/machine';
 import type { GameType, PlaceRef } from '../schemas/primitives';
+import { isPrivateId } from './catalog';
 import { NO_MACHINE_IDS, setupFor } from './machine-presets';
 
 export type SetupList = keyof MachineSetup;
@@ -71,9 +72,6 @@ export const putState =
       ],
     })),
   });
-
-// Private machines have uuids, and no bundled id holds a hyphen.
-const isPrivateId = (id: string): boolean => id.length === 36 && id.includes('-');
 
 /** The ledger's record of a machine, or a new one. With no machine it is the game type's own. */
 export const machineRecordOf = (

@@ -7,7 +7,7 @@ import { gameTypeSchema, monthSchema, placeIdSchema, placeNameSchema } from './p
 const listedText = placeNameSchema.refine((text) => text === text.trim(), 'Spaces at an end');
 
 const identityShape = {
-  id: placeIdSchema.optional(),
+  id: placeIdSchema.max(16).optional(),
   name: listedText,
   /** Marks a rename: the row takes over the id of the entry that had this name. */
   formerName: listedText.optional(),

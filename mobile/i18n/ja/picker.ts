@@ -1,3 +1,37 @@
 import type { picker as english } from '@/i18n/en/picker';
 
-export const picker: typeof english = {};
+export const picker: typeof english = {
+  all: 'すべて',
+  private: '自分で追加',
+  optional: '{{label}}（任意）',
+  clearText: '検索文字を消す',
+  star: '{{name}}をお気に入りに追加',
+  unstar: '{{name}}をお気に入りから外す',
+  edit: '{{name}}を編集',
+  addTyped: '「{{name}}」を追加',
+  noResults: '見つかりませんでした。短い言葉で探すか、自分で追加してください。',
+  noResultsFiltered: 'この条件では見つかりませんでした。絞り込みを外してみてください。',
+  store: {
+    choose: '店舗を選ぶ',
+    search: '店名・都道府県・市区町村',
+    unset: '店舗を指定しない',
+    addHint: '自分用の店舗として登録します',
+    add: '店舗を追加',
+    edit: '店舗を編集',
+    name: '店名',
+    prefecture: '都道府県',
+    city: '市区町村',
+    browse: '都道府県から探す',
+  },
+  machine: {
+    choose: '機種を選ぶ',
+    search: '機種名・略称',
+    unset: '機種を指定しない',
+    addHint: '自分用の機種として登録します',
+    add: '機種を追加',
+    edit: '機種を編集',
+    name: '機種名',
+    gameType: '種別',
+    maker: 'メーカー',
+  },
+};

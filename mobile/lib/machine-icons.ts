@@ -1,0 +1,1 @@
+export const MACHINE_ICONS = { slot: 'apps-outline', pachinko: 'disc-outline' } as const;
