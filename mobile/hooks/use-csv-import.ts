@@ -53,13 +53,21 @@ export const useCsvImport = (): CsvImport => {
   const [preview, setPreview] = useState<ImportPreview>();
   const [outcome, setOutcome] = useState<ImportOutcome>();
 
+  const clear = (): void => {
+    setPreview(undefined);
+    setOutcome(undefined);
+  };
+
   const choose = (): Promise<void> =>
     start('unreadable', async (run) => {
-      const file = await chooseFile(FILE_LIMITS.csvBytes);
+      // A refusal must not appear beside the last file's preview.
+      const file = await chooseFile(FILE_LIMITS.csvBytes).catch((error: unknown) => {
+        clear();
+        throw error;
+      });
       if (!file) return;
 
-      setPreview(undefined);
-      setOutcome(undefined);
+      clear();
       const table = await run('reading', readTable(await file.bytes()));
       const choices = defaultChoices(table);
 

@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import { recordSchemas, type Ledger } from '../schemas/ledger';
 import { arbitrarySessions } from '../testing/arbitrary-sessions';
 import { ledgerWith, sampleId, sampleSession, sampleSessions } from '../testing/samples';
-import { BACKUP_VERSION, readBackup, restoreChange, writeBackup } from './backup';
+import { BACKUP_VERSION, readBackup, restoreChange, sessionsLostTo, writeBackup } from './backup';
 import { FileRefusal } from './file-refusal';
 import { applyChange, COLLECTIONS, EMPTY_LEDGER, preferencesOf } from './ledger';
 import { LIMITS } from './limits';
@@ -143,4 +143,12 @@ test('a damaged backup is refused, or holds only valid records', () => {
     }),
     { seed: 7, numRuns: 1500 }
   );
+});
+
+test('the sessions that a restore would drop or take back are counted', () => {
+  const [same, changed, added] = [sampleSession(), sampleSession(), sampleSession()];
+  const backup = read(write(ledgerWith({ sessions: [same, changed] })));
+  const later = { ...changed, updatedAt: changed.updatedAt + 1 };
+
+  assert.equal(sessionsLostTo(backup, ledgerWith({ sessions: [same, later, added] })), 2);
 });

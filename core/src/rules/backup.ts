@@ -162,3 +162,9 @@ export const restoreChange = (current: Ledger, { ledger }: Backup): LedgerChange
     },
   };
 };
+
+/** How many sessions a restore would drop, or take back to an earlier state. */
+export const sessionsLostTo = ({ ledger }: Backup, current: Ledger): number =>
+  [...current.sessions.values()].filter(
+    ({ id, updatedAt }) => updatedAt > (ledger.sessions.get(id)?.updatedAt ?? -1)
+  ).length;
