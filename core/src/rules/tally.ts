@@ -19,27 +19,30 @@ export const valuesOfTally = ({ states, counts }: Tally = EMPTY_TALLY): CellValu
     ]),
   ]);
 
-/** The same names with these numbers. A cell of an unknown state or button is left out. */
-export const tallyWithValues = (names: Omit<Tally, 'counts'>, values: CellValues): Tally => ({
-  ...names,
-  states: names.states.map(({ key, name }) => {
-    const startReading = values.get(startCell(key));
+const stateWith = ({ key, name }: NamedKey, values: CellValues): Tally['states'][number] => {
+  const startReading = values.get(startCell(key));
 
-    return {
-      key,
-      name,
-      games: values.get(gamesCell(key)) ?? 0,
-      ...(startReading && { startReading }),
-    };
-  }),
-  counts: names.states.flatMap(({ key: stateKey }) =>
-    names.buttons.flatMap(({ key: buttonKey }) => {
-      const value = values.get(countCell(stateKey, buttonKey));
+  return {
+    key,
+    name,
+    games: values.get(gamesCell(key)) ?? 0,
+    ...(startReading && { startReading }),
+  };
+};
 
-      return value ? [{ stateKey, buttonKey, value }] : [];
-    })
-  ),
-});
+/** The tally with some of its numbers replaced. A count taken to zero keeps its place. */
+export const editTally = (tally: Tally, changed: CellValues): Tally => {
+  const values = new Map([...valuesOfTally(tally), ...changed]);
+
+  return {
+    ...tally,
+    states: tally.states.map((state) => stateWith(state, values)),
+    counts: tally.counts.map((count) => ({
+      ...count,
+      value: values.get(countCell(count.stateKey, count.buttonKey)) ?? 0,
+    })),
+  };
+};
 
 const keysIn = (cells: Iterable<[string, number]>): Set<string | undefined> =>
   new Set([...cells].flatMap(([cell]) => Object.values(keysOfCell(cell))));
@@ -71,14 +74,30 @@ export const foldTally = (
     return [...names].map(([key, name]) => ({ key, name }));
   };
 
-  return tallyWithValues(
-    {
-      states: named(setup.states, saved?.states).map((state) => ({ ...state, games: 0 })),
-      buttons: named(setup.buttons, saved?.buttons),
-      combinedRates: setup.combinedRates,
-    },
-    values
+  const states = named(setup.states, saved?.states).map((state) => stateWith(state, values));
+  const buttons = named(setup.buttons, saved?.buttons);
+  // Only named keys are looked up, so a tap for an unknown one is left out.
+  const counts = states.flatMap(({ key: stateKey }) =>
+    buttons.flatMap(({ key: buttonKey }) => {
+      const value = values.get(countCell(stateKey, buttonKey));
+
+      return value ? [{ stateKey, buttonKey, value }] : [];
+    })
   );
+
+  return { states, buttons, counts, combinedRates: setup.combinedRates };
+};
+
+/** Adds a count of zero for each of the setup's buttons that has none, so that it can be typed. */
+export const withEveryButton = (tally: Tally, setup: MachineSetup): Tally => {
+  const values = valuesOfTally(tally);
+  const missing = setup.buttons.flatMap(({ key: buttonKey, stateKeys }) =>
+    stateKeys
+      .filter((stateKey) => !values.has(countCell(stateKey, buttonKey)))
+      .map((stateKey) => ({ stateKey, buttonKey, value: 0 }))
+  );
+
+  return { ...tally, counts: [...tally.counts, ...missing] };
 };
 
 /** What a finished session keeps: only the states and buttons in use, or nothing. */
@@ -89,7 +108,7 @@ export const trimTally = (tally: Tally): Tally | undefined => {
   return {
     states: tally.states.filter(({ key }) => used.has(key)),
     buttons: tally.buttons.filter(({ key }) => used.has(key)),
-    counts: tally.counts,
+    counts: tally.counts.filter(({ value }) => value > 0),
     combinedRates: (tally.combinedRates ?? []).filter(({ buttonKeys }) =>
       buttonKeys.some((key) => used.has(key))
     ),
