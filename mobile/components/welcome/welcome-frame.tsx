@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Image, KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+
+const MARK = require('@/assets/images/splash.png');
 
 /** The app's mark and name above a step of the first launch. */
 const WelcomeFrame = ({ children }: { children: ReactNode }): ReactElement => {
@@ -17,7 +18,7 @@ const WelcomeFrame = ({ children }: { children: ReactNode }): ReactElement => {
       style={{ flex: 1, marginTop: insets.top, marginBottom: insets.bottom }}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-4 p-4">
         <View className="grow items-center justify-center gap-2 py-4">
-          <Icon name="book" size={64} color="primary" />
+          <Image aria-hidden source={MARK} style={{ width: 88, height: 88 }} />
           <Text role="heading" variant="title" className="text-3xl">
             {t('common.appName')}
           </Text>
