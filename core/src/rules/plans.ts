@@ -12,7 +12,10 @@ export interface PlanFeatures {
 }
 
 /** Marks what has run out by `now`, which should be the server's time. */
-export const entitlementsAt = (entitlements: readonly Entitlement[], now: number): Entitlement[] =>
+export const entitlementsAt = <Held extends Entitlement>(
+  entitlements: readonly Held[],
+  now: number
+): Held[] =>
   entitlements.map((held) =>
     Date.parse(held.expiresAt) <= now ? { ...held, status: 'expired' } : held
   );

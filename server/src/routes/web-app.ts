@@ -18,7 +18,11 @@ export const registerWebApp = async (app: FastifyInstance, webDir: string): Prom
     setHeaders: (reply, path) => {
       const isHashed = HASHED_NAME.test(path);
 
-      reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      reply.headers({
+        'cache-control': isHashed ? 'public, max-age=31536000, immutable' : 'no-cache',
+        'content-security-policy': "frame-ancestors 'none'",
+        'x-content-type-options': 'nosniff',
+      });
     },
   });
 };
