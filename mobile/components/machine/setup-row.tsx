@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 
@@ -35,13 +36,15 @@ const SetupRow = ({
   const { t } = useTranslation();
   const palette = usePalette();
 
+  const canMove = !(isFirst && isLast);
+
   return (
     <View className="flex-row items-center border-b border-border pr-1">
       <Pressable
         role="button"
         onPress={() => onPress()}
         testID={testID}
-        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-4 active:bg-muted">
+        className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-4 pr-3 active:bg-muted">
         {color && (
           <View
             className="h-10 w-10 rounded-lg"
@@ -54,8 +57,9 @@ const SetupRow = ({
             {subtitle}
           </Text>
         </View>
+        {!canMove && <Icon name="chevron-forward" size={18} color="muted-foreground" />}
       </Pressable>
-      {!(isFirst && isLast) && (
+      {canMove && (
         <>
           <IconButton
             variant="plain"
