@@ -1,3 +1,37 @@
 import type { analysis as english } from '@/i18n/en/analysis';
 
-export const analysis: typeof english = {};
+export const analysis: typeof english = {
+  axisLabel: '集計の切り口',
+  axis: {
+    lifetime: '生涯',
+    year: '年',
+    month: '月',
+    weekday: '曜日',
+    dayOfMonth: '日付',
+    machine: '機種',
+    store: '店舗',
+    tag: 'タグ',
+    gameType: '種別',
+    group: 'グループ',
+    startHour: '開始時間帯',
+    rateTier: 'レート',
+    jointPlay: 'ノリ打ち・単独',
+  },
+  row: {
+    year: '{{number}}年',
+    dayOfMonth: '{{number}}日',
+    startHour: '{{number}}時台',
+    weekday: '{{weekday}}曜日',
+    joint: 'ノリ打ち',
+    solo: '単独',
+    formerGroup: '以前のグループ',
+  },
+  column: { sessions: '回数', total: '収支', average: '平均', winRate: '勝率' },
+  sortBy: '{{column}}で並べ替え',
+  sorted: { ascending: '{{column}}、昇順', descending: '{{column}}、降順' },
+  percent: '{{percent}}%',
+  sum: '合計',
+  overlap: '1件の記録が複数の行に入るため、合計は表示しません。',
+  empty: '収支を記録すると、ここで集計を見られます。',
+  noSessions: '該当する記録はありません。',
+};

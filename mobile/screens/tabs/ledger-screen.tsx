@@ -1,40 +1,134 @@
-import { entryKey, newestEntries } from '@pachinko-ledger/core/rules/timeline-entries';
-import type { ReactElement } from 'react';
+import type { ChartRange } from '@pachinko-ledger/core/rules/chart-series';
+import { NO_FILTER, testsOf, type SessionFilter } from '@pachinko-ledger/core/rules/session-filter';
+import type { TimelineEntry } from '@pachinko-ledger/core/rules/timeline-entries';
+import { cornersByPlay } from '@pachinko-ledger/core/rules/totals';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import type { FlatList } from 'react-native';
 
-import SignedAmount from '@/components/money/signed-amount';
-import SessionRow from '@/components/session/session-row';
+import CornerChoice from '@/components/ledger/corner-choice';
+import FilterBar from '@/components/ledger/filter-bar';
+import LedgerCalendar from '@/components/ledger/ledger-calendar';
+import LedgerCharts from '@/components/ledger/ledger-charts';
+import LedgerSummary from '@/components/ledger/ledger-summary';
+import TimelineList from '@/components/ledger/timeline-list';
+import UnitToggle from '@/components/ledger/unit-toggle';
+import { Button } from '@/components/ui/button';
 import { Fab } from '@/components/ui/fab';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 
-import { useLedgerState } from '@/hooks/use-ledger';
-import { useOpenSession } from '@/hooks/use-open-session';
+import { useDisplayUnit } from '@/hooks/use-display-unit';
+import { useNarrowedTimeline, useTimeline } from '@/hooks/use-timeline';
+import { useToday } from '@/hooks/use-today';
 
 import type { TabProps } from '@/navigation/routes';
 
 const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
   const { t } = useTranslation();
-  const timeline = useLedgerState((state) => state.timeline);
-  const openSession = useOpenSession();
+  const unit = useDisplayUnit();
+  const today = useToday();
+  const wholeTimeline = useTimeline();
+  const list = useRef<FlatList<TimelineEntry>>(null);
+  // Each is absent while its view is closed.
+  const [filter, setFilter] = useState<SessionFilter>();
+  const [calendar, setCalendar] = useState<{ day?: string }>();
+  const [range, setRange] = useState<ChartRange>('all');
+  const [chosenCorner, setChosenCorner] = useState<string>();
+
+  const appliedFilter = useDeferredValue(filter ?? NO_FILTER);
+  const tests = useMemo(() => testsOf(appliedFilter), [appliedFilter]);
+  const timeline = useNarrowedTimeline(tests);
+  const corners = unit === 'units' ? cornersByPlay(timeline.totals) : [];
+  const corner = corners.find((key) => key === chosenCorner) ?? corners[0];
+
+  const handleAdd = (): void =>
+    navigation.navigate('SessionEditor', {
+      id: 'new',
+      ...(calendar?.day && { date: calendar.day }),
+    });
+
+  const handleFilterChange = (next: SessionFilter | undefined): void => {
+    setFilter(next);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  };
+
+  const view = { timeline, corner, today };
+  const cornerChoice = corner && corners.length > 1 && (
+    <CornerChoice totals={timeline.totals} value={corner} onChange={setChosenCorner} />
+  );
+  const overview = (
+    <>
+      <LedgerSummary {...view} isFiltered={tests.length > 0} />
+      <LedgerCharts {...view} range={range} onRangeChange={setRange} />
+    </>
+  );
+  const empty =
+    wholeTimeline.months.length === 0 ? (
+      <EmptyState message={t('ledger.empty')}>
+        <Button icon="add" label={t('common.add')} onPress={handleAdd} testID="add-first-session" />
+      </EmptyState>
+    ) : (
+      <EmptyState message={t('ledger.filter.noMatch')}>
+        <Button
+          variant="outline"
+          label={t('ledger.filter.clear')}
+          onPress={() => handleFilterChange(undefined)}
+          testID="clear-filter"
+        />
+      </EmptyState>
+    );
 
   return (
-    <Screen title={t('common.tabs.Ledger')}>
-      <SignedAmount value={timeline.totals.yen} className="px-4 text-3xl" testID="ledger-total" />
-      <FlatList
-        data={newestEntries(timeline, 100)}
-        keyExtractor={entryKey}
-        ListEmptyComponent={<EmptyState message={t('ledger.empty')} />}
-        renderItem={({ item }) =>
-          'id' in item ? <SessionRow session={item} unit="yen" onPress={openSession} /> : null
-        }
-      />
-      <Fab
-        label={t('ledger.addSession')}
-        onPress={() => navigation.navigate('SessionEditor', { id: 'new' })}
-        testID="add-session"
-      />
+    <Screen
+      title={t('common.tabs.Ledger')}
+      actions={
+        <>
+          <UnitToggle />
+          <IconButton
+            icon={filter ? 'close' : 'search'}
+            variant={filter ? 'filled' : 'outline'}
+            label={t(filter ? 'ledger.filter.clear' : 'ledger.filter.open')}
+            onPress={() => handleFilterChange(filter ? undefined : NO_FILTER)}
+            testID="toggle-filter"
+          />
+          <IconButton
+            icon={calendar ? 'list' : 'calendar-outline'}
+            label={t(calendar ? 'ledger.showList' : 'ledger.showCalendar')}
+            onPress={() => setCalendar(calendar ? undefined : { day: today })}
+            testID="toggle-calendar"
+          />
+        </>
+      }>
+      {filter && (
+        <FilterBar timeline={wholeTimeline} value={filter} onChange={handleFilterChange} />
+      )}
+      {calendar ? (
+        <LedgerCalendar
+          {...view}
+          unit={unit}
+          day={calendar.day}
+          onDayChange={(day) => setCalendar({ day })}
+          onAdd={handleAdd}
+          header={cornerChoice}
+          footer={overview}
+        />
+      ) : (
+        <TimelineList
+          ref={list}
+          timeline={timeline}
+          unit={unit}
+          header={
+            <>
+              {cornerChoice}
+              {overview}
+            </>
+          }
+          empty={empty}
+        />
+      )}
+      <Fab label={t('ledger.addSession')} onPress={handleAdd} testID="add-session" />
     </Screen>
   );
 };
