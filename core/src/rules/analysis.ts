@@ -1,6 +1,6 @@
 import type { DisplayUnit } from '../schemas/preferences';
 import type { Session } from '../schemas/session';
-import { keysOn, NO_VALUE, type Axis } from './axes';
+import { keysOn, LIFETIME_KEY, NO_VALUE, type Axis } from './axes';
 import { balanceUnits, balanceYen, divideRounded } from './balance';
 import { cornerKey, parseCornerKey } from './corner';
 import type { Timeline } from './timeline';
@@ -48,6 +48,21 @@ export const analyse = (timeline: Timeline, axis: Axis, unit: DisplayUnit): Anal
     for (const { sessions } of days) sessions.forEach(add);
   }
   return rows;
+};
+
+/** The lifetime rows that an axis's rows add up to: one in yen, one for each corner in units. */
+export const sumRows = (rows: readonly AnalysisRow[]): AnalysisRow[] => {
+  const sums = new Map<string | undefined, AnalysisRow>();
+
+  for (const { corner, sessions, wins, total } of rows) {
+    const sum = sums.get(corner) ?? { key: LIFETIME_KEY, corner, sessions: 0, wins: 0, total: 0 };
+
+    sum.sessions += sessions;
+    sum.wins += wins;
+    sum.total += total;
+    sums.set(corner, sum);
+  }
+  return [...sums.values()];
 };
 
 export const averageOf = (row: AnalysisRow): number => divideRounded(row.total, row.sessions);

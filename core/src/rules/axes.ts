@@ -4,12 +4,13 @@ import { cornerKey } from './corner';
 
 /** The key of sessions that lack an axis's value. No id or tag is empty. */
 export const NO_VALUE = '';
+export const LIFETIME_KEY = 'all';
 
 const orNoValue = (keys: readonly string[] | undefined): readonly string[] =>
   keys?.length ? keys : [NO_VALUE];
 
 const KEYS_BY_AXIS = {
-  lifetime: () => ['all'],
+  lifetime: () => [LIFETIME_KEY],
   year: ({ date }) => [date.slice(0, 4)],
   month: ({ date }) => [monthOf(date)],
   weekday: ({ date }) => [String(weekdayOf(date))],

@@ -1,5 +1,6 @@
 import { balanceUnits, balanceYen } from '@pachinko-ledger/core/rules/balance';
 import { cornerPrice } from '@pachinko-ledger/core/rules/corner';
+import { shareStatus } from '@pachinko-ledger/core/rules/share-status';
 import type { DisplayUnit } from '@pachinko-ledger/core/schemas/preferences';
 import type { Session } from '@pachinko-ledger/core/schemas/session';
 import { memo, type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { Pressable, View } from 'react-native';
 import SignedAmount from '@/components/money/signed-amount';
 import CornerTile from '@/components/session/corner-tile';
 import { describeGap, describeInvest, describeOut } from '@/components/session/session-facts';
+import ShareMark from '@/components/share/share-mark';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
@@ -79,6 +81,12 @@ const SessionRow = ({ session, unit, onPress }: SessionRowProps): ReactElement =
           )}
         </View>
       </Pressable>
+      {/* Outside the row's button, since a failed share has a button of its own. */}
+      {shareStatus(session) !== 'private' && (
+        <View className="-mt-1.5 pb-2 pl-[68px] pr-4">
+          <ShareMark session={session} />
+        </View>
+      )}
     </View>
   );
 };

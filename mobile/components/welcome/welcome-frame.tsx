@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/text';
-
-const MARK = require('@/assets/images/splash.png');
+import AppMark from '@/components/welcome/app-mark';
 
 /** The app's mark and name above a step of the first launch. */
 const WelcomeFrame = ({ children }: { children: ReactNode }): ReactElement => {
@@ -18,7 +17,7 @@ const WelcomeFrame = ({ children }: { children: ReactNode }): ReactElement => {
       style={{ flex: 1, marginTop: insets.top, marginBottom: insets.bottom }}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow gap-4 p-4">
         <View className="grow items-center justify-center gap-2 py-4">
-          <Image aria-hidden source={MARK} style={{ width: 88, height: 88 }} />
+          <AppMark size={88} />
           <Text role="heading" variant="title" className="text-3xl">
             {t('common.appName')}
           </Text>
