@@ -151,4 +151,8 @@ test('the sessions that a restore would drop or take back are counted', () => {
   const later = { ...changed, updatedAt: changed.updatedAt + 1 };
 
   assert.equal(sessionsLostTo(backup, ledgerWith({ sessions: [same, later, added] })), 2);
+  assert.equal(
+    sessionsLostTo(backup, ledgerWith({ sessions: [{ ...same, logId: sampleId(1) }] })),
+    1
+  );
 });

@@ -163,8 +163,8 @@ export const restoreChange = (current: Ledger, { ledger }: Backup): LedgerChange
   };
 };
 
-/** How many sessions a restore would drop, or take back to an earlier state. */
+/** How many sessions a restore would drop or take back. Taps on a running count leave no stamp. */
 export const sessionsLostTo = ({ ledger }: Backup, current: Ledger): number =>
   [...current.sessions.values()].filter(
-    ({ id, updatedAt }) => updatedAt > (ledger.sessions.get(id)?.updatedAt ?? -1)
+    ({ id, updatedAt, logId }) => logId || updatedAt > (ledger.sessions.get(id)?.updatedAt ?? -1)
   ).length;

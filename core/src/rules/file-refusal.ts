@@ -8,13 +8,14 @@ export type FileFault =
   | 'tooManySessions'
   | 'notText'
   | 'notLedger'
+  | 'endlessRow'
   | 'notBackup'
   | 'newerVersion'
   | 'badRecord'
   | 'duplicateId'
   | 'brokenMove';
 
-/** A whole file is turned away. `place` names the record at fault, such as `sessions[3].date`. */
+/** A whole file is turned away. `place` is the line or record at fault, such as `sessions[3].date`. */
 export class FileRefusal extends Error {
   constructor(
     readonly fault: FileFault,

@@ -21,6 +21,8 @@ export const file = {
     notText: 'This is not a text file that can be read. Save it as “CSV UTF-8” and try again.',
     notLedger:
       'This file has no columns of dates and amounts. Save a spreadsheet as CSV first; open a backup under Backup.',
+    endlessRow:
+      'The row at line {{place}} never ends. Look for a quotation mark that is not closed.',
     notBackup:
       'This is not a backup from this app, or it is damaged. Open a CSV file under Import.',
     newerVersion: 'This backup is from a newer version. Update the app to restore it.',
@@ -55,8 +57,8 @@ export const file = {
     showMore: 'Show more ({{left, number}} left)',
     refused: 'Rows that cannot be imported ({{rows, number}})',
     refusedHint: 'Correct them in the file and import it again: only they will be added.',
-    disagreements: 'Rows that disagree with their balance ({{rows, number}})',
-    disagreement: 'The file says {{file}}; its amounts give {{computed}}.',
+    disagreements: 'Balances that disagree ({{rows, number}})',
+    disagreement: 'Balance in the file: {{file}}\nFrom its amounts: {{computed}}',
     decision: {
       label: 'For these rows',
       holdBack: 'Leave out',

@@ -22,6 +22,8 @@ export const file: typeof english = {
     notText: 'テキストとして読めないファイルです。「CSV UTF-8」形式で保存し直してください。',
     notLedger:
       '日付と金額の列が見つかりません。ExcelのファイルはCSVで保存し直し、バックアップは「バックアップ」から開いてください。',
+    endlessRow:
+      '{{place}}行目の終わりが見つかりません。閉じていない引用符（"）がないか確認してください。',
     notBackup:
       'このアプリのバックアップではないか、ファイルが壊れています。CSVは「CSVの取り込み」から開いてください。',
     newerVersion: '新しいバージョンで作られたバックアップです。アプリを更新してください。',
@@ -56,7 +58,7 @@ export const file: typeof english = {
     refused: '取り込めない行（{{rows, number}}行）',
     refusedHint: 'ファイルを直してもう一度取り込むと、直した行だけが追加されます。',
     disagreements: '収支が合わない行（{{rows, number}}行）',
-    disagreement: 'ファイルの収支は{{file}}、投資と回収から計算すると{{computed}}です。',
+    disagreement: 'ファイルの収支：{{file}}\n投資・回収からの計算：{{computed}}',
     decision: {
       label: 'これらの行の扱い',
       holdBack: '取り込まない',

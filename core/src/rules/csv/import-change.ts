@@ -15,7 +15,7 @@ export function* validatePlan(plan: ImportPlan): Task<void> {
   yield* visitInSteps(plan.sessions, (session) => sessionSchema.parse(session));
 }
 
-/** A new store starts with the rates last played there, so that the next session is not at par by mistake. */
+/** A new store takes the rates last played there, so that its next session is not at par. */
 const withPlayedCorners = (store: Store, sessions: Session[]): Store => {
   const latest = new Map<string, { corner: Corner; date: string }>(
     store.corners.map((corner) => [cornerKey(corner), { corner, date: '' }])

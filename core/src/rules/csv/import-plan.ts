@@ -1,10 +1,11 @@
 import type { Machine } from '../../schemas/machine';
-import type { GameType } from '../../schemas/primitives';
+import type { GameType, PlaceRef } from '../../schemas/primitives';
 import type { MemoValue, Session } from '../../schemas/session';
 import type { Corner, Store } from '../../schemas/store';
 import { balanceYen } from '../balance';
 import { DEFAULT_CORNERS, judgeExchange } from '../corner';
 import { LIMITS } from '../limits';
+import { setupFor } from '../machine-presets';
 import { visitInSteps, type Task } from '../task';
 import { memoHeader, missingRoles, type ColumnRole } from './columns';
 import { createPlaceLinker, type ImportContext } from './places';
@@ -65,15 +66,19 @@ const withBalance = (session: Session, yen: number): Session | undefined => {
   return Math.max(investYen, cash) <= LIMITS.yen && balanceYen(moved) === yen ? moved : undefined;
 };
 
-/** A memo value takes the key of its machine's field of that name, so that the editor shows it there. */
+/** A value takes the key of its machine's memo field of that name, where the editor shows it. */
 const createMemoLinker = ({
   ledger,
   newId,
-}: ImportContext): ((values: RowValues['memo'], machineId?: string) => MemoValue[]) => {
+}: ImportContext): ((
+  values: RowValues['memo'],
+  machine: PlaceRef | undefined,
+  gameType: GameType
+) => MemoValue[]) => {
   const madeKey = remembering(() => newId());
 
-  return (values, machineId = '') => {
-    const fields = ledger.machines.get(machineId)?.setup?.memoFields ?? [];
+  return (values, machine, gameType) => {
+    const fields = values.length > 0 ? setupFor(ledger.machines, machine, gameType).memoFields : [];
 
     return values.map((value, index) => {
       const isSame = ({ label, type }: Omit<MemoValue, 'key' | 'value'>): boolean =>
@@ -122,7 +127,7 @@ export function* planImport(
       gameType,
       lend: values.lend ?? choices.corners[gameType].lend,
       exchange: values.exchange ?? choices.corners[gameType].exchange,
-      memo: memoOf(values.memo, machine?.id),
+      memo: memoOf(values.memo, machine, gameType),
       createdAt: stamp,
       updatedAt: stamp,
       isOutsideStored: true as const,

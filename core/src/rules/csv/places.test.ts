@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { csvOf, importFile } from '../../testing/import-samples';
-import { sampleId, sampleSession } from '../../testing/samples';
+import { ledgerWith, sampleId, sampleSession } from '../../testing/samples';
+import { setupFor } from '../machine-presets';
 
 const directory = [
   { id: 's1', name: '駅前ホール', prefecture: '東京都', city: '港区' },
@@ -80,4 +81,13 @@ test('a new store starts with the rates last played there', () => {
     ledger.stores.get(store.id)?.corners.map(({ exchange }) => exchange.units),
     [56, 250]
   );
+});
+
+test('a memo column fills the field of that name on the machine', () => {
+  const field = { key: sampleId(1), label: '差枚', type: 'number' as const };
+  const setup = { ...setupFor(new Map(), undefined, 'slot'), memoFields: [field] };
+  const ledger = ledgerWith({ machines: [{ ...catalog[0]!, isPrivate: false, setup }] });
+  const { plan } = importRows('machine_id,memo_number:差枚', ['m1,-120'], { ledger });
+
+  assert.deepEqual(plan.sessions[0]?.memo, [{ ...field, value: '-120' }]);
 });

@@ -2,7 +2,7 @@ import type { Ledger } from '../../schemas/ledger';
 import type { Machine } from '../../schemas/machine';
 import type { GameType, PlaceRef } from '../../schemas/primitives';
 import type { Store } from '../../schemas/store';
-import { DEFAULT_CORNERS } from '../corner';
+import { storeRecordOf } from '../own-places';
 import { asUuid } from './row-ids';
 import type { PlaceCells } from './row-reader';
 import { plainForm, remembering } from './text';
@@ -100,22 +100,15 @@ export const createPlaceLinker = (context: ImportContext): PlaceLinker => {
     const found = findStore(cells);
     if (!found && !cells.name) return undefined;
 
-    const {
-      id,
-      name,
-      prefecture = '',
-      city = '',
-    }: PlaceRef & Partial<StoreEntry> = found ?? {
+    const entry = found ?? {
       id: privateId('store', cells),
       name: cells.name,
+      prefecture: '',
+      city: '',
     };
 
-    if (!ledger.stores.has(id) && !newStores.has(id)) {
-      const corners = Object.values(DEFAULT_CORNERS);
-
-      newStores.set(id, { id, name, prefecture, city, isPrivate: !found, corners, updatedAt: now });
-    }
-    return { id, name: cells.name || name };
+    if (!ledger.stores.has(entry.id)) newStores.set(entry.id, storeRecordOf(newStores, entry, now));
+    return { id: entry.id, name: cells.name || entry.name };
   };
 
   const linkMachine = (cells: PlaceCells, gameType: GameType): PlaceRef | undefined => {

@@ -97,6 +97,7 @@ test('a file that is no ledger, or too large, is refused whole', () => {
     ['{"format":"pachinko-ledger-backup","version":1,"createdAt":5}', /notLedger/],
     [Uint8Array.from(png), /notLedger|notText/],
     ['2025/1/1,1000,0,\u001b[32m大晦日\u001b[0m', /notText/],
+    [`${PLAIN}2025/1/4,"open${PLAIN.repeat(30_000)}`, /endlessRow at 4/],
     [new Uint8Array(FILE_LIMITS.csvBytes + 1), /tooLarge/],
     ['2025/1/1,1,2\n'.repeat(130_000), /tooManySessions/],
   ] as const) {

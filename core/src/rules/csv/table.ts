@@ -23,6 +23,8 @@ const DELIMITERS = [',', '\t', ';', '|'];
 const ESCAPE = 0x1b;
 const HEAD_LENGTH = 64 * 1024;
 const CHUNK_LENGTH = 256 * 1024;
+// An unfinished row is parsed again with each chunk. No session fills even two.
+const MOST_CHUNKS_PER_ROW = 4;
 // Leaves room for titles and total rows beside a full ledger.
 const MOST_ROWS = LIMITS.sessions * 1.2;
 // The height of a spreadsheet, which may save all of its empty rows.
@@ -57,6 +59,7 @@ function* parseRows(text: string, delimiter: string): Task<TableRow[]> {
   const rows: TableRow[] = [];
   let line = 1;
   let read = 0;
+  let chunksInRow = 0;
   let paused: Papa.Parser | undefined;
 
   const takeChunk = ({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser): void => {
@@ -67,6 +70,7 @@ function* parseRows(text: string, delimiter: string): Task<TableRow[]> {
       line += lineCount(cells);
     });
     read += CHUNK_LENGTH;
+    chunksInRow = data.length > 0 ? 0 : chunksInRow + 1;
     parser.pause();
     paused = parser;
   };
@@ -79,6 +83,7 @@ function* parseRows(text: string, delimiter: string): Task<TableRow[]> {
     if (rows.length > MOST_ROWS || line > MOST_LINES + MOST_ROWS) {
       throw new FileRefusal('tooManySessions');
     }
+    if (chunksInRow > MOST_CHUNKS_PER_ROW) throw new FileRefusal('endlessRow', String(line));
     yield Math.min(1, read / text.length);
     const parser: Papa.Parser = paused;
 
