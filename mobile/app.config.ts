@@ -1,4 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
+import { require as requireTypeScript } from 'tsx/cjs/api';
+
+// Expo compiles this file, but not the TypeScript that it imports.
+const { PALETTES }: typeof import('./lib/theme') = requireTypeScript('./lib/theme.ts', __filename);
 
 // Settings for signing under your own team: see docs/iphone.md.
 const bundleId = process.env.APP_BUNDLE_ID || 'app.pachinkoledger';
@@ -13,6 +17,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
   locales: { ja: { ios: { CFBundleDisplayName: '収支帳' }, android: { app_name: '収支帳' } } },
   ios: {
     bundleIdentifier: bundleId,
@@ -27,14 +32,32 @@ const config: ExpoConfig = {
       RCTAsyncStorageExcludeFromBackup: false,
     },
   },
-  android: { package: bundleId.replaceAll('-', '_') },
-  web: { bundler: 'metro', output: 'single' },
+  android: {
+    package: bundleId.replaceAll('-', '_'),
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: PALETTES.light.primary,
+    },
+  },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   experiments: { inlineModules: { watchedDirectories: ['native'] } },
   plugins: [
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['ja', 'en'] }],
     // Its own Android backup rules would leave the ledger out.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash.png',
+        imageWidth: 160,
+        backgroundColor: PALETTES.light.background,
+        dark: {
+          image: './assets/images/splash-dark.png',
+          backgroundColor: PALETTES.dark.background,
+        },
+      },
+    ],
     'expo-apple-authentication',
     'expo-sharing',
     '@bacons/apple-targets',

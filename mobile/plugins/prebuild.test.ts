@@ -41,7 +41,7 @@ const settingsOf = (name: string) =>
   );
 
 beforeAll(() => {
-  for (const name of COPIED.filter((name) => fs.existsSync(path.join(SOURCE, name)))) {
+  for (const name of COPIED) {
     fs.cpSync(path.join(SOURCE, name), path.join(app, name), { recursive: true });
   }
   fs.symlinkSync(path.join(SOURCE, '../node_modules'), path.join(scratch, 'node_modules'));

@@ -3,6 +3,8 @@ import { encodeRecords, type TapRecord } from '@pachinko-ledger/core/rules/tap-r
 import { applyRecords, replayLog, seedRecords } from '@pachinko-ledger/core/rules/tap-replay';
 import type { Session } from '@pachinko-ledger/core/schemas/session';
 
+import { setupOfSession } from '@/sync/live-counts';
+
 import { NO_COUNT, useCounterState } from '@/state/counter-state';
 import { useLedgerState } from '@/state/ledger-state';
 
@@ -25,8 +27,10 @@ export const reloadLog = (): void => {
   try {
     const read = replayLog(tapLog.read(session.logId));
     const seeds = seedRecords(new Map([...valuesOfTally(session.tally), ...known.values]), read);
-    const stateKey = known.shownStateKey ?? session.tally?.states[0]?.key ?? 'none';
+    const { states } = setupOfSession(useLedgerState.getState().ledger, session);
+    const stateKey = known.shownStateKey ?? states[0]!.key;
 
+    // This also makes the log when there is nothing to seed.
     if (!read.shownStateKey) seeds.push({ action: 'show', cell: stateKey, amount: 0 });
     if (seeds.length > 0) tapLog.seed(session.logId, encodeRecords(seeds));
     useCounterState.setState({ replay: applyRecords(read, seeds), isUnreadable: false });

@@ -78,7 +78,7 @@ const CountReadout = ({
             <Text variant="figure" className={ink}>
               {t('counter.games.unit')}
             </Text>
-            <Icon name="pencil" size={14} color="accent" />
+            <Icon name="create-outline" size={16} color="accent" />
           </View>
         </Pressable>
         <Pressable role="button" onPress={onEditSession} className={cn(half, 'items-end pl-2')}>

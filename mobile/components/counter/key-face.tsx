@@ -27,7 +27,7 @@ const KeyFace = ({ name, count, rate = '–', width, height }: KeyFaceProps): Re
     height - (isRoomy ? 46 : 26),
     freeWidth / digits.length / DIGIT_WIDTH_EM
   );
-  const fontSize = Math.floor(Math.min(Math.max(fitting, 14), 72));
+  const fontSize = Math.floor(Math.min(Math.max(fitting, 14), 64));
 
   return (
     <View className={cn('flex-1 justify-between', isRoomy ? 'px-3.5 py-2.5' : 'px-2 pb-1.5 pt-1')}>
@@ -53,7 +53,7 @@ const KeyFace = ({ name, count, rate = '–', width, height }: KeyFaceProps): Re
           variant="figure"
           allowFontScaling={false}
           selectable={false}
-          style={{ fontSize, lineHeight: Math.round(fontSize * 1.1) }}
+          style={{ fontSize, lineHeight: Math.round(fontSize * 1.1), letterSpacing: fontSize / 40 }}
           testID="counter-value">
           {digits}
         </Text>

@@ -10,7 +10,7 @@ export const counter = {
   recent: 'Count on in a recent session',
   switchSession: 'Switch session',
   editSession: 'Change the store, machine or amounts',
-  chooseMachine: 'Choose a machine',
+  chooseMachine: 'Pick machine',
   finish: 'Finish',
   states: 'Machine state',
   allCounts: 'All counts',
