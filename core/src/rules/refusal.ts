@@ -8,7 +8,8 @@ export interface Shortfall {
 export type RefusalCause =
   | ({ code: 'storedShort' } & Shortfall)
   | {
-      code: 'storedNeedsStore' | 'tooManySessions' | 'sessionGone' | 'cornerTaken' | 'cornerInUse';
+      code:
+        'storedNeedsStore' | 'tooManySessions' | 'sessionGone' | 'cornerInUse' | 'tooManyCorners';
     };
 
 /** A change that the ledger's rules do not allow. Nothing was written. */

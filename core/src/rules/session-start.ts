@@ -2,6 +2,7 @@ import type { Ledger } from '../schemas/ledger';
 import type { GameType } from '../schemas/primitives';
 import type { Session } from '../schemas/session';
 import type { Corner, Store } from '../schemas/store';
+import type { Amounts } from './balance';
 import { localDay } from './calendar';
 import { cornerKey, cornerOf, DEFAULT_CORNERS } from './corner';
 import { newestFirst } from './timeline';
@@ -82,3 +83,7 @@ export const sessionAfterMove = (previous: Session, id: string, now: number): Se
   startTime: previous.endTime,
   previousId: previous.id,
 });
+
+/** What a move carries: the units typed, else all that was neither deposited nor cashed. */
+export const unitsLeftToCarry = ({ carriedOut, returnYen, outUnits, deposit }: Amounts): number =>
+  carriedOut > 0 || returnYen !== undefined ? carriedOut : outUnits - deposit;

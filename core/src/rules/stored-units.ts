@@ -104,3 +104,22 @@ export const findShortfall = (
   }
   return undefined;
 };
+
+export const cardId = (card: Card): string => `${card.storeId}/${card.cornerKey}`;
+
+/** Newest first, each with the balance of its own card after it. */
+export const storedHistory = (
+  movements: StoredMovement[]
+): (StoredMovement & { balance: number })[] => {
+  const balances = new Map<string, number>();
+
+  return [...movements]
+    .sort((a, b) => newestFirst(b, a))
+    .map((movement) => {
+      const balance = (balances.get(cardId(movement)) ?? 0) + movement.units;
+
+      balances.set(cardId(movement), balance);
+      return { ...movement, balance };
+    })
+    .reverse();
+};
