@@ -14,13 +14,22 @@ import { useFormats } from '@/i18n/formats';
 interface DatePickerProps extends FieldProps {
   value: string;
   onChange: (day: string) => void;
+  /** For a narrow field: no icon, and no year when it is this one. */
+  isCompact?: boolean;
   testID?: string;
 }
 
-const DatePicker = ({ value, onChange, ...field }: DatePickerProps): ReactElement => {
+const DatePicker = ({
+  value,
+  onChange,
+  isCompact = false,
+  ...field
+}: DatePickerProps): ReactElement => {
   const { t } = useTranslation();
   const formats = useFormats();
   const [shownMonth, setShownMonth] = useState<string>();
+
+  const isThisYear = value.startsWith(String(new Date().getFullYear()));
 
   const handleSelect = (day: string): void => {
     setShownMonth(undefined);
@@ -31,8 +40,8 @@ const DatePicker = ({ value, onChange, ...field }: DatePickerProps): ReactElemen
     <>
       <PickerField
         {...field}
-        icon="calendar-outline"
-        value={formats.date(value)}
+        icon={isCompact ? undefined : 'calendar-outline'}
+        value={isCompact && isThisYear ? formats.shortDate(value) : formats.date(value)}
         onPress={() => setShownMonth(monthOf(value))}
       />
       {shownMonth && (

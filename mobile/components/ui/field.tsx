@@ -7,6 +7,8 @@ import { cn } from '@/lib/utils';
 
 export interface FieldProps {
   label?: string;
+  /** Leaves the label to screen readers, where the value speaks for itself. */
+  isLabelHidden?: boolean;
   hint?: string;
   error?: string;
   className?: string;
@@ -15,13 +17,14 @@ export interface FieldProps {
 /** A muted label above a control, and its error or hint below. */
 export const Field = ({
   label,
+  isLabelHidden = false,
   hint,
   error,
   className,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement => (
   <View className={cn('gap-1', className)}>
-    {label ? <Text variant="label">{label}</Text> : null}
+    {label && !isLabelHidden ? <Text variant="label">{label}</Text> : null}
     {children}
     {error ? (
       <Text role="alert" className="text-sm text-destructive" testID="field-error">

@@ -19,6 +19,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'classN
 
 export const TextField = ({
   label,
+  isLabelHidden,
   hint,
   error,
   className,
@@ -27,7 +28,12 @@ export const TextField = ({
   isFigure = false,
   ...input
 }: TextFieldProps): ReactElement => (
-  <Field label={label} hint={hint} error={error} className={className}>
+  <Field
+    label={label}
+    isLabelHidden={isLabelHidden}
+    hint={hint}
+    error={error}
+    className={className}>
     <View
       className={cn(
         'flex-row items-center gap-2 rounded-lg border bg-card px-3 web:focus-within:ring-1',

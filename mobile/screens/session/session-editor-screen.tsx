@@ -1,11 +1,79 @@
+import { unitsLeftToCarry } from '@pachinko-ledger/core/rules/session-start';
+import type { Play } from '@pachinko-ledger/core/schemas/session';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import SessionForm, { type FormAction } from '@/components/session/session-form';
 import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
 
-const SessionEditorScreen = (): ReactElement => (
-  <Screen title="SessionEditor" leave="back">
-    {null}
-  </Screen>
-);
+import { useSessionEditor } from '@/hooks/use-session-editor';
+
+import type { StackProps } from '@/navigation/routes';
+
+import { showToast } from '@/lib/toast';
+
+const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>): ReactElement => {
+  const { t } = useTranslation();
+  const { opened, isNew, save, remove } = useSessionEditor(route.params);
+
+  if (!opened) {
+    return (
+      <Screen title={t('editor.editTitle')} leave="back">
+        <EmptyState message={t('editor.gone')} />
+      </Screen>
+    );
+  }
+
+  const isFinishing = Boolean(route.params.isFinishing && opened.isInProgress && !opened.logId);
+  const staysInProgress = opened.isInProgress && !isFinishing;
+
+  const saveThen = async (play: Play, leave: () => void): ReturnType<FormAction<Play>> => {
+    const isSaved = await save((present) => ({
+      ...play,
+      // While a tap log runs, the counts are the counter's.
+      ...(present.logId && { tally: present.tally }),
+      ...(isFinishing && !present.logId && { isInProgress: undefined }),
+    }));
+    if (!isSaved) return undefined;
+
+    showToast(t('common.saved'));
+    return leave;
+  };
+
+  const handleSave: FormAction<Play> = (play) =>
+    saveThen(play, () =>
+      isFinishing ? navigation.popTo('Tabs', { screen: 'Ledger' }) : navigation.goBack()
+    );
+
+  const handleMove: FormAction<Play> = (play) =>
+    saveThen({ ...play, carriedOut: unitsLeftToCarry(play) }, () =>
+      navigation.replace('SessionEditor', { id: 'new', previousId: opened.id })
+    );
+
+  const handleCountAgain: FormAction<Play> = (play) =>
+    saveThen(play, () =>
+      navigation.popTo('Tabs', { screen: 'Count', params: { sessionId: opened.id } })
+    );
+
+  const handleDelete: FormAction<void> = async () => {
+    if (!(await remove())) return undefined;
+    showToast(t('editor.deleted'));
+    return navigation.goBack;
+  };
+
+  return (
+    <SessionForm
+      title={t(isNew ? 'editor.newTitle' : isFinishing ? 'editor.finishTitle' : 'editor.editTitle')}
+      play={opened.logId ? { ...opened, tally: undefined } : opened}
+      isNew={isNew || opened.isInProgress}
+      cardHolder={opened.isOutsideStored ? 'none' : 'player'}
+      onSave={handleSave}
+      onMove={opened.nextId || staysInProgress ? undefined : handleMove}
+      onCountAgain={opened.tally && !opened.isInProgress ? handleCountAgain : undefined}
+      onDelete={isNew ? undefined : handleDelete}
+    />
+  );
+};
 
 export default SessionEditorScreen;
