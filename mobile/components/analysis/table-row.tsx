@@ -66,7 +66,7 @@ const TableRow = ({ label, row, onPress, isSum = false }: TableRowProps): ReactE
               style={COLUMN_WIDTHS[name]}
               className={cn(
                 'text-right',
-                text.length > 10 ? 'text-[11px] leading-5' : 'text-sm',
+                text.length > 11 ? 'text-[11px] leading-5' : 'text-sm',
                 sign > 0 && 'text-gain',
                 sign < 0 && 'text-loss'
               )}>

@@ -74,14 +74,21 @@ const ChartFrame = ({
 
   return (
     <View>
-      <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
-        <Text variant="label" className="grow">
+      <View className="min-h-6 flex-row items-center gap-2">
+        <Text variant="label" numberOfLines={1} className="flex-1">
           {title}
         </Text>
         {reading && (
           <View className="flex-row items-center gap-2" testID={`${testID}-reading`}>
-            <Text variant="caption">{nameTime(reading.at)}</Text>
-            <SignedAmount value={reading.value} unitsOf={unitsOf} className="text-sm" />
+            <Text variant="caption" maxFontSizeMultiplier={1.2}>
+              {nameTime(reading.at)}
+            </Text>
+            <SignedAmount
+              value={reading.value}
+              unitsOf={unitsOf}
+              maxFontSizeMultiplier={1.2}
+              className="text-sm"
+            />
           </View>
         )}
       </View>

@@ -4,8 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
 
 import { signedCompact } from '@/i18n/compact-number';
+import { useFormats } from '@/i18n/formats';
 
 import { cn } from '@/lib/utils';
+
+// A cell is 44 pt wide on a small phone, which holds five digits in full.
+const COMPACT_FROM = 100_000;
 
 interface DayNoteProps {
   /** Absent on a day with only sessions in progress, or only other corners. */
@@ -15,8 +19,14 @@ interface DayNoteProps {
 /** A played day's total, short enough for a calendar cell. */
 const DayNote = ({ amount }: DayNoteProps): ReactElement => {
   const { i18n } = useTranslation();
+  const formats = useFormats();
 
   const sign = Math.sign(amount ?? 0);
+
+  const describe = (value: number): string =>
+    Math.abs(value) < COMPACT_FROM
+      ? `${value > 0 ? '+' : ''}${formats.number(value)}`
+      : signedCompact(value, i18n.language);
 
   return (
     <Text
@@ -28,7 +38,7 @@ const DayNote = ({ amount }: DayNoteProps): ReactElement => {
         sign > 0 && 'text-gain',
         sign < 0 && 'text-loss'
       )}>
-      {amount === undefined ? '•' : signedCompact(amount, i18n.language)}
+      {amount === undefined ? '•' : describe(amount)}
     </Text>
   );
 };

@@ -38,8 +38,8 @@ const Segments = <Value extends string>({
           aria-label={option.spokenLabel}
           onPress={() => onChange(option.value)}
           testID={`${testID}-${option.value}`}
-          className="min-h-11 min-w-11 grow justify-center px-1 active:opacity-60">
-          <View className={cn('rounded-[9px] px-1.5 py-2', isChosen && 'bg-primary')}>
+          className="min-h-11 min-w-11 grow justify-center px-[3px] active:opacity-60">
+          <View className={cn('rounded-[9px] px-1 py-[9px]', isChosen && 'bg-primary')}>
             <Text
               maxFontSizeMultiplier={1.2}
               className={cn(

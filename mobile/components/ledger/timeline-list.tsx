@@ -20,7 +20,7 @@ interface TimelineListProps {
   timeline: Timeline;
   unit: DisplayUnit;
   header: ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
   ref?: Ref<FlatList<TimelineEntry>>;
 }
 
@@ -51,7 +51,7 @@ const TimelineList = ({ timeline, unit, header, empty, ref }: TimelineListProps)
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerClassName={entries.length > 0 ? 'pb-24' : 'grow'}
+      contentContainerClassName={empty && entries.length === 0 ? 'grow' : 'pb-24'}
       testID="session-list"
     />
   );

@@ -7,7 +7,7 @@ import { chooseUnit, useDisplayUnit } from '@/hooks/use-display-unit';
 
 const UNITS = ['yen', 'units'] as const;
 
-const UnitToggle = (): ReactElement => {
+const UnitToggle = ({ testID }: { testID: string }): ReactElement => {
   const { t } = useTranslation();
 
   return (
@@ -21,7 +21,7 @@ const UnitToggle = (): ReactElement => {
       value={useDisplayUnit()}
       onChange={chooseUnit}
       className="rounded-lg bg-muted"
-      testID="unit"
+      testID={testID}
     />
   );
 };

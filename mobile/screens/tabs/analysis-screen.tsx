@@ -54,7 +54,10 @@ const AnalysisScreen = ({ navigation }: TabProps<'Analysis'>): ReactElement => {
   );
 
   return (
-    <Screen title={t('common.tabs.Analysis')} actions={<UnitToggle />} footer={<ExportCsvButton />}>
+    <Screen
+      title={t('common.tabs.Analysis')}
+      actions={<UnitToggle testID="analysis-unit" />}
+      footer={<ExportCsvButton />}>
       <View className="flex-row items-end gap-2 px-4 pb-3">
         <SelectField
           label={t('analysis.axisLabel')}

@@ -40,6 +40,7 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
   const appliedFilter = useDeferredValue(filter ?? NO_FILTER);
   const tests = useMemo(() => testsOf(appliedFilter), [appliedFilter]);
   const timeline = useNarrowedTimeline(tests);
+  const isFiltered = tests.length > 0;
   const corners = unit === 'units' ? cornersByPlay(timeline.totals) : [];
   const corner = corners.find((key) => key === chosenCorner) ?? corners[0];
 
@@ -60,32 +61,33 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
   );
   const overview = (
     <>
-      <LedgerSummary {...view} isFiltered={tests.length > 0} />
+      <LedgerSummary {...view} isFiltered={isFiltered} />
       <LedgerCharts {...view} range={range} onRangeChange={setRange} />
     </>
   );
-  const empty =
-    wholeTimeline.months.length === 0 ? (
-      <EmptyState message={t('ledger.empty')}>
-        <Button icon="add" label={t('common.add')} onPress={handleAdd} testID="add-first-session" />
-      </EmptyState>
-    ) : (
-      <EmptyState message={t('ledger.filter.noMatch')}>
-        <Button
-          variant="outline"
-          label={t('ledger.filter.clear')}
-          onPress={() => handleFilterChange(undefined)}
-          testID="clear-filter"
-        />
-      </EmptyState>
-    );
+  const noSessions = (
+    <EmptyState message={t('ledger.empty')}>
+      <Button icon="add" label={t('common.add')} onPress={handleAdd} testID="add-first-session" />
+    </EmptyState>
+  );
+  // Above the blank charts, where the keyboard does not cover it.
+  const noMatch = isFiltered && timeline.months.length === 0 && (
+    <EmptyState message={t('ledger.filter.noMatch')}>
+      <Button
+        variant="outline"
+        label={t('ledger.filter.clear')}
+        onPress={() => handleFilterChange(undefined)}
+        testID="clear-filter"
+      />
+    </EmptyState>
+  );
 
   return (
     <Screen
       title={t('common.tabs.Ledger')}
       actions={
         <>
-          <UnitToggle />
+          <UnitToggle testID="unit" />
           <IconButton
             icon={filter ? 'close' : 'search'}
             variant={filter ? 'filled' : 'outline'}
@@ -121,11 +123,12 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
           unit={unit}
           header={
             <>
+              {noMatch}
               {cornerChoice}
               {overview}
             </>
           }
-          empty={empty}
+          empty={isFiltered ? undefined : noSessions}
         />
       )}
       <Fab label={t('ledger.addSession')} onPress={handleAdd} testID="add-session" />
