@@ -1,1 +1,50 @@
-export const plan = {};
+export const plan = {
+  title: 'Plans',
+  current: 'Current plan',
+  free: 'Free',
+  product: {
+    all: { name: 'All features', gives: 'Everything in the three plans below.' },
+    permGroup: {
+      name: 'Permissioned groups',
+      gives: 'In groups that you own, appoint admins and let members edit only their own records.',
+    },
+    groupUp: {
+      name: 'Higher group limit',
+      gives: 'Be in up to {{raised}} groups instead of {{free}}.',
+    },
+    adOff: { name: 'Ad removal', gives: 'Hides the ads.' },
+  },
+  status: {
+    active: 'Active until {{date}}',
+    grace: 'In a grace period until {{date}}',
+    expired: 'Ended {{date}}',
+    included: 'Included in All features',
+  },
+  groups: 'Groups: {{joined}} of {{limit}}',
+  atLimit: 'To create or join another group, leave one or raise the limit.',
+  atHighestLimit: 'To create or join another group, leave one.',
+  overLimit:
+    'The groups joined after your first {{limit}} are read-only until you leave some or raise the limit. Nothing was deleted.',
+  keepsData:
+    'The ledger, the counter and {{free}} groups are free. When a plan ends, your records and groups stay.',
+  purchase: 'Get for {{days}} days',
+  purchaseNamed: 'Get {{name}} for {{days}} days',
+  purchased: '{{name}} is active.',
+  purchaseFailed: 'The purchase did not go through.',
+  noCharge: 'This is a development server: plans are free of charge.',
+  unavailable: 'Purchase is unavailable. Plans that you already hold still work.',
+  signedOut: 'Sign in to get a plan or restore purchases.',
+  lastKnown: 'This is the last known status.',
+  restore: 'Restore purchases',
+  restored: 'Your plans were restored.',
+  nothingToRestore: 'This account has no active plan to restore.',
+  restoreFailed: 'Nothing was restored.',
+  ads: { title: 'Ads', shown: 'Shown', hidden: 'Hidden by your plan' },
+  ad: {
+    label: 'Ad',
+    all: 'More groups, admins and no ads, in one plan',
+    permGroup: 'Choose who can edit your group’s records',
+    groupUp: 'Make room for more groups',
+    adOff: 'Keep your ledger free of ads',
+  },
+};
