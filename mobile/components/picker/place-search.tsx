@@ -60,7 +60,11 @@ const PlaceSearch = <Entry extends Searchable>({
   );
   const typed = text.trim();
 
-  useEffect(() => view.current?.scrollToOffset({ offset: 0, animated: false }), [text, filter]);
+  // Other results start from the top; starring a row leaves the list where it is.
+  useEffect(
+    () => view.current?.scrollToOffset({ offset: 0, animated: false }),
+    [text, results.length]
+  );
 
   const renderRow = ({ item }: { item: Entry }): ReactElement => {
     const { isPrivate = false, isFavourite = false } = own.get(item.id) ?? {};
