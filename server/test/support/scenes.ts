@@ -108,3 +108,11 @@ export const countOf = (outcomes: string[]) =>
     (counts, outcome) => ({ ...counts, [outcome]: (counts[outcome] ?? 0) + 1 }),
     {}
   );
+
+/** Every row of every table, as text. */
+export const dumpTables = async ({ storage }: TestServer) =>
+  JSON.stringify(
+    await storage.database.withConnection((db) =>
+      db.execute("select schema_to_xml('public', true, false, '')::text")
+    )
+  );

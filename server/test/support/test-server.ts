@@ -1,5 +1,6 @@
 // A real server on loopback, in the test's own process. Browser tests import it too.
 import type { Product } from '@pachinko-ledger/core/schemas/api/plans';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 
 import { type Config, readConfig } from '../../src/lib/config';
@@ -44,6 +45,8 @@ export const startTestServer = async (options: TestServerOptions = {}) => {
   const stop = async () => {
     await running?.stop();
     running = undefined;
+    // Lets this process's HTTP clients see their kept-alive connections end.
+    await sleep(20);
   };
 
   return {
