@@ -1,14 +1,18 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { shown } from './support/app';
-import { centreOf, countOn, fingersOn, key, startCounting, type Point } from './support/counter';
+import {
+  centreOf,
+  countOn,
+  fingersOn,
+  key,
+  startCounting,
+  tapKey,
+  type Point,
+} from './support/counter';
 
 const HOLD_MS = 650;
-
-const tapKey = async (page: Page, index: number, times: number) => {
-  for (let tap = 0; tap < times; tap++) await key(page, index).tap();
-};
 
 test.beforeEach(({ page }) => startCounting(page));
 
@@ -100,7 +104,9 @@ test("two tabs keep each other's taps", async ({ page, context }) => {
 
   await other.goto('/count');
   await expect(countOn(other)).toHaveText('0');
-  await Promise.all([tapKey(page, 0, 30), tapKey(other, 0, 30)]);
+  await Promise.all(
+    [page, other].map(async (tab) => (await fingersOn(tab)).drum(await centreOf(key(tab)), 30, 10))
+  );
 
   await expect(countOn(page)).toHaveText('60');
   await expect(countOn(other)).toHaveText('60');

@@ -11,6 +11,10 @@ export interface Point {
 export const key = (page: Page, index = 0) => shown(page, 'counter-button').nth(index);
 export const countOn = (page: Page, index = 0) => key(page, index).getByTestId('counter-value');
 
+export const tapKey = async (page: Page, index: number, times: number) => {
+  for (let tap = 0; tap < times; tap++) await key(page, index).tap();
+};
+
 export const startCounting = async (page: Page) => {
   await openApp(page, '/count');
   await shown(page, 'start-counting').tap();

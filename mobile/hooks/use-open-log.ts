@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import { copyCountsToLedger, foldLog, renewLog } from '@/hooks/counting-life';
 
-import { closeLog, openLog } from '@/sync/counter-log';
+import { closeLog, followLog, openLog } from '@/sync/counter-log';
 
 import { useCounterState } from '@/state/counter-state';
 
@@ -27,9 +27,11 @@ export const useOpenLog = (
   const isOpen = useCounterState(({ sessionId }) => sessionId === id);
   const isUnreadable = useCounterState((state) => state.isUnreadable);
 
+  // Coming to the front replays the log, which brings in the taps made on the lock screen.
   useLayoutEffect(() => {
-    if (logId) openLog(id, logId);
-  }, [id, logId, attempt]);
+    if (logId && !isFinishing.current) openLog(id, logId);
+    return isInFront ? followLog() : undefined;
+  }, [id, logId, isInFront, attempt]);
 
   useEffect(() => {
     if (!isInFront) isFinishing.current = false;

@@ -19,7 +19,7 @@ const countedSession = (): Session | undefined => {
 };
 
 /** Replaces the counts with a replay of the log, first giving it back any count that it has lost. */
-export const reloadLog = (): void => {
+const reloadLog = (): void => {
   const session = countedSession();
   if (!session?.logId) return;
 
@@ -54,6 +54,9 @@ export const openLog = (sessionId: string, logId: string): void => {
   });
   reloadLog();
 };
+
+/** Replays the log whenever the Live Activity or another browser tab writes to it. */
+export const followLog = (): (() => void) => tapLog.watch(reloadLog);
 
 /** From here on a tap is refused, so that none can land after the log has been folded. */
 export const closeLog = (): void => useCounterState.setState({ logId: undefined });

@@ -1,7 +1,3 @@
-import { AppState } from 'react-native';
-
-import { reloadLog } from '@/sync/counter-log';
-
 import { useLedgerState } from '@/state/ledger-state';
 
 import { liveCard } from '@/device/live-card';
@@ -21,22 +17,11 @@ const clearLeftovers = async (): Promise<void> => {
   if (!isDamaged) tapLog.removeIdle(Date.now() - IDLE_MS, logIds);
 };
 
-const reloadIfInFront = (): void => {
-  if (AppState.currentState !== 'background') reloadLog();
-};
-
-/** Call once the ledger is open. Safe when iOS has started the app in the background. */
-export const startCounterUpkeep = (): (() => void) => {
-  const foreground = AppState.addEventListener('change', (state) => {
-    if (state === 'active') reloadLog();
-  });
-  const stopWatching = tapLog.watch(reloadIfInFront);
-
+/**
+ * Ends orphaned Live Activities and deletes finished logs. Call it once the ledger is open; it is
+ * safe when iOS has started the app in the background.
+ */
+export const startCounterUpkeep = (): void => {
   // Leftovers only take up room, and the next launch tries again.
   clearLeftovers().catch(() => undefined);
-
-  return () => {
-    foreground.remove();
-    stopWatching();
-  };
 };

@@ -63,14 +63,12 @@ const layOut = () =>
     if (grid) fireEvent(grid, 'layout', { nativeEvent: { layout: { width: 358, height: 480 } } });
   });
 
-let stopUpkeep: () => void;
-
 const launch = async (language: 'en' | 'ja' = 'en') => {
   await renderApp({
     sessions: [session],
     preferences: [{ id: 'player', unit: 'yen', theme: 'light', welcome: 'done', language }],
   });
-  await act(async () => void (stopUpkeep = startCounterUpkeep()));
+  await act(async () => startCounterUpkeep());
   await layOut();
 };
 
@@ -85,8 +83,6 @@ beforeEach(() => {
     return { remove: () => appStateListeners.delete(listener) };
   });
 });
-
-afterEach(() => stopUpkeep());
 
 // The Swift tests start from this layout and `before`, and assert that three taps write `after`.
 test('check 5: three lock-screen taps raise the count by 3, once', async () => {
