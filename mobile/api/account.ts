@@ -10,6 +10,10 @@ import {
   type SignIn,
 } from '@pachinko-ledger/core/schemas/api/account';
 import { userSchema, type User } from '@pachinko-ledger/core/schemas/api/common';
+import {
+  entitlementListSchema,
+  type EntitlementList,
+} from '@pachinko-ledger/core/schemas/api/plans';
 
 import { createRequester, NO_CONTENT, request, SERVER_URL } from '@/api/client';
 
@@ -37,3 +41,6 @@ export const patchUser = (displayName: string): Promise<User> =>
 
 export const deleteUser = (): Promise<AccountDeletion> =>
   request(accountDeletionSchema, { method: 'DELETE', url: '/me' });
+
+export const fetchEntitlements = (): Promise<EntitlementList> =>
+  request(entitlementListSchema, { url: '/entitlements' });

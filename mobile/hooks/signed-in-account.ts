@@ -4,21 +4,30 @@ import { queryClient } from '@/hooks/query-client';
 
 import { accountLoaded, SIGNED_OUT, updateAccount, useAccountState } from '@/state/account-state';
 
-import { eraseCredentials, readCredentials, writeCredentials } from '@/device/credentials';
-import type { Credentials } from '@/device/credentials';
+import {
+  eraseCredentials,
+  readCredentials,
+  writeCredentials,
+  type Credentials,
+} from '@/device/credentials';
+
+import { i18n } from '@/i18n/i18n';
+
+import { showToast } from '@/lib/toast';
 
 let known: Credentials | undefined;
+let isDeleting = false;
+let showSignIn: (() => void) | undefined;
 
 /** The token of the account that is shown. Rejects while the keychain cannot be read. */
 export const currentCredentials = async (): Promise<Credentials | undefined> => {
   await accountLoaded;
   if (!useAccountState.getState().user) return undefined;
 
-  const credentials = known ?? (await readCredentials());
-  if (credentials?.accountId !== useAccountState.getState().user?.id) return undefined;
+  const stored = known ?? (await readCredentials());
 
-  known ??= credentials;
-  return known;
+  known ??= stored;
+  return known?.accountId === useAccountState.getState().user?.id ? known : undefined;
 };
 
 export const enterAccount = async ({ token, user }: SignIn): Promise<void> => {
@@ -35,4 +44,29 @@ export const leaveAccount = async (): Promise<void> => {
 
   queryClient.clear();
   await Promise.all([forgotten, eraseCredentials()]);
+};
+
+/** The server closes an account's sockets as it deletes it, which is no reason to ask for sign-in. */
+export const whileDeleting = async <Result>(work: () => Promise<Result>): Promise<Result> => {
+  isDeleting = true;
+  try {
+    return await work();
+  } finally {
+    isDeleting = false;
+  }
+};
+
+export const onSignInNeeded = (listener: () => void): void => {
+  showSignIn = listener;
+};
+
+/** After a 401 for `token`, or with none, when a device backup brought the account but no token. */
+export const askForSignIn = (token?: string): void => {
+  if (!useAccountState.getState().user || (token && token !== known?.token)) return;
+
+  // A token that could not be erased is refused again at its next use.
+  leaveAccount().catch(() => undefined);
+  if (isDeleting) return;
+  showToast(i18n.t('account.failure.unauthorized'));
+  showSignIn?.();
 };

@@ -2,7 +2,12 @@ import { withoutAccount } from '@pachinko-ledger/core/rules/share-account';
 import type { AccountDeletion, AuthMethods } from '@pachinko-ledger/core/schemas/api/account';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { currentCredentials, enterAccount, leaveAccount } from '@/hooks/signed-in-account';
+import {
+  currentCredentials,
+  enterAccount,
+  leaveAccount,
+  whileDeleting,
+} from '@/hooks/signed-in-account';
 import { commitOrReport } from '@/hooks/use-ledger';
 
 import { updateAccount, useAccountState } from '@/state/account-state';
@@ -56,7 +61,7 @@ export const signOut = async (): Promise<void> => {
 };
 
 export const deleteAccount = async (accountId: string): Promise<AccountDeletion> => {
-  const deletion = await deleteUser();
+  const deletion = await whileDeleting(deleteUser);
 
   await leaveAccount();
   await commitOrReport((ledger) => withoutAccount(ledger, accountId));

@@ -22,6 +22,8 @@ export const sharingSchema = z.object({
   accountId: uuidSchema,
   groupIds: z.array(uuidSchema),
   sentStamp: stampSchema.optional(),
+  /** The player chose `groupIds` here and the server lacks them. Otherwise they follow the server. */
+  hasNewGroups: z.literal(true).optional(),
   failure: shareFailureSchema.optional(),
   /** The joint play that this session starts or changes, until the server has it. */
   jointStart: jointStartSchema.optional(),
