@@ -1,4 +1,6 @@
 // Everything but the Ledger, as one piece of code that loads after the first screen is shown.
+import '@/navigation/sign-in-redirect';
+
 export { default as Count } from '@/screens/tabs/count-screen';
 export { default as Analysis } from '@/screens/tabs/analysis-screen';
 export { default as Groups } from '@/screens/tabs/groups-screen';
@@ -16,6 +18,9 @@ export { default as SignIn } from '@/screens/account/sign-in-screen';
 export { default as Plans } from '@/screens/plan/plans-screen';
 export { default as MemoPublish } from '@/screens/machine/memo-publish-screen';
 export { default as PublicMemos } from '@/screens/machine/public-memos-screen';
+export { default as GroupDetail } from '@/screens/group/group-detail-screen';
+export { default as GroupRecord } from '@/screens/group/group-record-screen';
+export { default as Feed } from '@/screens/group/feed-screen';
 export { default as Disclaimer } from '@/screens/account/disclaimer-screen';
 export { startBackgroundWork } from '@/hooks/background-work';
 export { default as LaterProviders } from '@/screens/later-providers';

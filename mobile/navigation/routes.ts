@@ -29,6 +29,9 @@ export type StackRoutes = {
   Plans: undefined;
   MemoPublish: MachineParams;
   PublicMemos: MachineParams;
+  GroupDetail: { groupId: string };
+  GroupRecord: { groupId: string; sessionId: string };
+  Feed: undefined;
 };
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
@@ -63,6 +66,9 @@ export const STACK_PATHS: Record<PushedRoute, string> = {
   Plans: 'upgrade',
   MemoPublish: 'memos/:machineId/publish',
   PublicMemos: 'memos/:machineId',
+  GroupDetail: 'circles/:groupId',
+  GroupRecord: 'circles/:groupId/records/:sessionId',
+  Feed: 'circles/feed',
 };
 
 declare global {

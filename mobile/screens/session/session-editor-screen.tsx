@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import SessionForm, { type FormAction } from '@/components/session/session-form';
+import ShareFields from '@/components/share/share-fields';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 
 import { useSessionEditor } from '@/hooks/use-session-editor';
+import { useShareChoice } from '@/hooks/use-share-choice';
 
 import type { StackProps } from '@/navigation/routes';
 
@@ -17,6 +19,11 @@ const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>)
   const { t } = useTranslation();
   const { opened, isNew, save, remove } = useSessionEditor(route.params);
 
+  const isFinishing = Boolean(route.params.isFinishing && opened?.isInProgress && !opened.logId);
+  const staysInProgress = opened?.isInProgress && !isFinishing;
+  // A session in progress is in no group, so its destinations are chosen when it is finished.
+  const shares = useShareChoice(staysInProgress ? undefined : opened, isNew || isFinishing);
+
   if (!opened) {
     return (
       <Screen title={t('editor.editTitle')} leave="back">
@@ -25,12 +32,12 @@ const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>)
     );
   }
 
-  const isFinishing = Boolean(route.params.isFinishing && opened.isInProgress && !opened.logId);
-  const staysInProgress = opened.isInProgress && !isFinishing;
-
   const saveThen = async (play: Play, leave: () => void): ReturnType<FormAction<Play>> => {
+    if (shares.hasTooFewParticipants) return void showToast(t('group.joint.tooFew'), 'error');
+
     const isSaved = await save((present) => ({
       ...play,
+      ...shares.fieldsFor(present),
       // While a tap log runs, the counts are the counter's.
       ...(present.logId && { tally: present.tally }),
       ...(isFinishing && !present.logId && { isInProgress: undefined }),
@@ -72,7 +79,9 @@ const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>)
       onMove={opened.nextId || staysInProgress ? undefined : handleMove}
       onCountAgain={opened.tally && !opened.isInProgress ? handleCountAgain : undefined}
       onDelete={isNew ? undefined : handleDelete}
-    />
+      isExtraDirty={shares.isDirty}>
+      <ShareFields editor={shares} date={opened.date} />
+    </SessionForm>
   );
 };
 
