@@ -1,1 +1,39 @@
-export const memo = {};
+export const memo = {
+  catalogOnly: 'Public memos are for machines in the catalog, where other players can find them.',
+  whatIsSent:
+    'Anyone can see the names and types below, and nothing else. Your name, counts, notes and results are not published.',
+  signInToPublish: 'Sign in to publish a memo.',
+  empty: 'Add a counter button or a memo field first.',
+  recordOnly:
+    'A public memo names things to record, never a machine’s figures or how to play it. Rename these first: {{names}}',
+  publish: 'Publish',
+  update: 'Update with this',
+  sent: 'Your memo was sent.',
+  published: 'Your memo is public. Later edits are sent only when you update it.',
+  hidden: 'Reports have hidden your memo from other players. Publishing again does not show it.',
+  unpublish: 'Unpublish',
+  unpublishTitle: 'Unpublish your memo?',
+  unpublishMessage: 'Your own setup stays, and players who imported it keep their copies.',
+  unpublished: 'Your memo is no longer public.',
+  browseTitle: 'Public memos',
+  none: 'There are no public memos for this machine yet.',
+  more: 'Show more',
+  downloads_one: '{{count, number}} download',
+  downloads_other: '{{count, number}} downloads',
+  mark: { isHidden: 'Yours, hidden by reports', isMine: 'Yours', isReported: 'Reported' },
+  importTitle: 'Import this memo',
+  add: 'Add to mine',
+  addHint: 'Adding keeps your own buttons. Past counts never change.',
+  noRoom:
+    'No room to add: a machine holds {{buttons}} buttons, {{states}} states and {{memoFields}} memo fields. Delete some of yours, or replace them.',
+  replaceTitle: 'Replace your setup with this memo?',
+  replaceDrops: 'This removes: {{names}}',
+  replaceKeeps: 'Nothing is removed. Your buttons take the memo’s order and states.',
+  imported: 'The memo was imported.',
+  report: 'Report',
+  signInToReport: 'Sign in to report',
+  reportTitle: 'Report this memo?',
+  reportMessage:
+    'Report a memo that is offensive, advertises or holds personal data. Reports from {{reports}} players hide it.',
+  reported: 'Your report was sent.',
+};
