@@ -3,12 +3,10 @@
 // it set npm_package_resolved.
 import { execSync } from 'node:child_process';
 
-const { npm_package_resolved: packedFrom, ...env } = process.env;
-
-if (packedFrom) {
+if (process.env.npm_package_resolved) {
   execSync('npm run build', {
-    // The build's own install is local, also under `npm install --global`.
-    env: { ...env, npm_config_global: 'false' },
+    // The build's own install must not build again, and is local under `npm install --global`.
+    env: { ...process.env, npm_package_resolved: undefined, npm_config_global: 'false' },
     // `npm pack` prints the tarball's name on stdout.
     stdio: ['ignore', process.stderr, process.stderr],
   });

@@ -6,9 +6,8 @@ const MAIN = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
 
 /** Runs Node with only these settings, so that none of the caller's can aim it elsewhere. */
 export const spawnNode = (args: string[], settings: Record<string, string>) => {
-  const { PATH, NODE_V8_COVERAGE } = process.env;
   const child = spawn(process.execPath, args, {
-    env: { PATH, NODE_V8_COVERAGE, PORT: '0', ...settings },
+    env: { PATH: process.env.PATH, PORT: '0', ...settings },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr])
