@@ -1,3 +1,5 @@
+import { totalGames } from '@pachinko-ledger/core/rules/count-rate';
+import { valuesOfTally } from '@pachinko-ledger/core/rules/tally';
 import type { Tally } from '@pachinko-ledger/core/schemas/tally';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -6,7 +8,7 @@ import TallySummary from '@/components/counter/tally-summary';
 
 import type { SessionControl } from '@/forms/session-schema';
 
-const gamesOf = (tally: Tally): number => tally.states.reduce((sum, state) => sum + state.games, 0);
+const gamesOf = (tally: Tally): number => totalGames(valuesOfTally(tally));
 
 /** The session's counts. Changing a state's games changes the session's total with it. */
 const TallyField = ({ control }: { control: SessionControl }): ReactElement | null => {
