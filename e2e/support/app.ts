@@ -23,6 +23,8 @@ export const pick = async (page: Page, list: 'store' | 'machine', query: string)
 export const saveEditor = async (page: Page) => {
   await shown(page, 'save-session').tap();
   await expect(shown(page, 'save-session')).toBeHidden();
+  // The address follows a moment later, and a reload before then would reopen the editor.
+  await expect(page).not.toHaveURL(/\/sessions\//);
 };
 
 /** From the Ledger, logs a session and returns to the Ledger. */

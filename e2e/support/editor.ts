@@ -7,14 +7,20 @@ export const fillEditor = async (page: Page, values: Record<string, string | num
   await expect(shown(page, 'save-session')).toBeVisible();
   for (const [testId, value] of Object.entries(values)) {
     if (!(await shown(page, testId).isVisible())) {
-      await shown(page, ['invest-stored', 'deposit'].includes(testId) ? 'fold-stored' : 'fold-more').tap();
+      await shown(
+        page,
+        ['invest-stored', 'deposit'].includes(testId) ? 'fold-stored' : 'fold-more'
+      ).tap();
     }
     await shown(page, testId).fill(String(value));
   }
 };
 
 /** In the open rates sheet, types the amounts in the style that the sheet shows. */
-export const enterRates = async (page: Page, rates: { corner?: string; lend?: string; exchange?: string }) => {
+export const enterRates = async (
+  page: Page,
+  rates: { corner?: string; lend?: string; exchange?: string }
+) => {
   if (rates.corner) await shown(page, `corner-${rates.corner}`).tap();
   if (rates.lend) await shown(page, 'lend-amount').fill(rates.lend);
   if (rates.exchange) await shown(page, 'exchange-amount').fill(rates.exchange);

@@ -74,9 +74,10 @@ export const useSessionEditor = (target: EditorTarget): SessionEditor => {
 
   const save: SessionEditor['save'] = async (edit) => {
     if (!opened) return false;
+    const createdAt = Math.max(opened.createdAt, Date.now());
     // A session deleted meanwhile in another tab comes back, rather than lose what was typed.
     const editedIn = (ledger: Ledger): Session => {
-      const present = ledger.sessions.get(opened.id) ?? opened;
+      const present = ledger.sessions.get(opened.id) ?? { ...opened, createdAt };
 
       return { ...present, ...edit(present) };
     };

@@ -4,7 +4,9 @@ const luminance = (hex: string) =>
   [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
     const channel = parseInt(hex.slice(1 + 2 * index, 3 + 2 * index), 16) / 255;
 
-    return sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4);
+    return (
+      sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
+    );
   }, 0);
 
 const contrast = (a: string, b: string) => {
@@ -13,9 +15,18 @@ const contrast = (a: string, b: string) => {
   return (light + 0.05) / (dark + 0.05);
 };
 
-const INKS: ColorToken[] = ['foreground', 'muted-foreground', 'primary', 'destructive', 'gain', 'loss'];
+const INKS: ColorToken[] = [
+  'foreground',
+  'muted-foreground',
+  'primary',
+  'destructive',
+  'gain',
+  'loss',
+];
 const GROUNDS: ColorToken[] = ['background', 'card', 'muted', 'primary-soft', 'accent-soft'];
-const COUNTERS = Object.keys(PALETTES.light).filter((name) => name.startsWith('counter-')) as ColorToken[];
+const COUNTERS = Object.keys(PALETTES.light).filter((name) =>
+  name.startsWith('counter-')
+) as ColorToken[];
 const PAIRS: [ColorToken, ColorToken][] = [
   ...INKS.flatMap((ink) => GROUNDS.map((ground): [ColorToken, ColorToken] => [ink, ground])),
   ...COUNTERS.map((ground): [ColorToken, ColorToken] => ['foreground', ground]),
@@ -27,5 +38,7 @@ const PAIRS: [ColorToken, ColorToken][] = [
 test.each(['light', 'dark'] as const)('all text has 4.5:1 contrast in the %s theme', (theme) => {
   const palette = PALETTES[theme];
 
-  expect(PAIRS.filter(([ink, ground]) => contrast(palette[ink], palette[ground]) < 4.5)).toEqual([]);
+  expect(PAIRS.filter(([ink, ground]) => contrast(palette[ink], palette[ground]) < 4.5)).toEqual(
+    []
+  );
 });

@@ -27,7 +27,8 @@ jest.mock('@react-native-async-storage/async-storage', () => {
     getAllKeys: async () => [...values.keys()],
     getItem: async (key: string) => values.get(key) ?? null,
     setItem: async (key: string, value: string) => write(() => values.set(key, value)),
-    multiSet: async (pairs: string[][]) => pairs.forEach(([key, value]) => write(() => values.set(key!, value!))),
+    multiSet: async (pairs: string[][]) =>
+      pairs.forEach(([key, value]) => write(() => values.set(key!, value!))),
     multiRemove: async (keys: string[]) => keys.forEach((key) => write(() => values.delete(key))),
   };
 });
@@ -38,7 +39,8 @@ const { values, fault } = AsyncStorage as unknown as {
 };
 const sessionKeys = () => [...values.keys()].filter((key) => key.startsWith('ledger/sessions/'));
 const shown = () => useLedgerState.getState();
-const contents = (ledger: Ledger) => JSON.stringify([...ledger.sessions.values()].sort((a, b) => (a.id < b.id ? -1 : 1)));
+const contents = (ledger: Ledger) =>
+  JSON.stringify([...ledger.sessions.values()].sort((a, b) => (a.id < b.id ? -1 : 1)));
 const onDisk = async () => contents((await loadLedger(disk)).ledger);
 
 const startWith = async (sessions: ReturnType<typeof sampleSessions>) => {
@@ -75,7 +77,10 @@ test('a write that fails at any point leaves the old ledger or the new one', asy
         const after = contents(applyChange(shown().ledger, change));
 
         Object.assign(fault, failure);
-        const isSaved = await commitLedger(() => change).then(() => true, () => false);
+        const isSaved = await commitLedger(() => change).then(
+          () => true,
+          () => false
+        );
 
         fault.writesLeft = Infinity;
         outcomes[isSaved ? 'saved' : 'failed'] += 1;
@@ -90,7 +95,9 @@ test('a write that fails at any point leaves the old ledger or the new one', asy
       }
       await commitLedger(() => ({ put: { sessions: [pool[0]!] } }));
       expect((await onDisk()) === contents(shown().ledger)).toBe(true);
-      expect(sessionKeys()).toEqual(expect.arrayContaining(JSON.parse(values.get(POINTER_KEY)!).chunks));
+      expect(sessionKeys()).toEqual(
+        expect.arrayContaining(JSON.parse(values.get(POINTER_KEY)!).chunks)
+      );
     }),
     { seed: 15, numRuns: 40 }
   );
@@ -98,7 +105,11 @@ test('a write that fails at any point leaves the old ledger or the new one', asy
 });
 
 test('a save rewrites one chunk, and every value stays between the limits of iOS and Android', async () => {
-  const long = sampleSessions(400, 2).map((session) => ({ ...session, note: '長'.repeat(2000), tags: ['札'.repeat(9000)] }));
+  const long = sampleSessions(400, 2).map((session) => ({
+    ...session,
+    note: '長'.repeat(2000),
+    tags: ['札'.repeat(9000)],
+  }));
 
   await startWith([...sampleSessions(1000), ...long]);
   const before = sessionKeys();
@@ -169,6 +180,8 @@ test('saves made at the same moment are all kept', async () => {
   const sessions = sampleSessions(30);
 
   await startWith([]);
-  await Promise.all(sessions.map((session) => commitLedger(() => ({ put: { sessions: [session] } }))));
+  await Promise.all(
+    sessions.map((session) => commitLedger(() => ({ put: { sessions: [session] } })))
+  );
   expect(await onDisk()).toBe(contents(applyChange(EMPTY_LEDGER, { put: { sessions } })));
 });

@@ -4,7 +4,15 @@ import { test } from 'node:test';
 
 import money from '../testing/fixtures/money.json';
 import { sampleSession } from '../testing/samples';
-import { balanceUnits, balanceYen, gapYen, isPar, isYenOnly, netUnits, type Amounts } from './balance';
+import {
+  balanceUnits,
+  balanceYen,
+  gapYen,
+  isPar,
+  isYenOnly,
+  netUnits,
+  type Amounts,
+} from './balance';
 import { LIMITS } from './limits';
 
 const figuresOf = (amounts: Amounts) => ({
@@ -14,7 +22,10 @@ const figuresOf = (amounts: Amounts) => ({
   balanceUnits: balanceUnits(amounts),
 });
 
-for (const { id, expected, origin: _origin, ...amounts } of [...money.sessions, ...money.realDay.sessions]) {
+for (const { id, expected, origin: _origin, ...amounts } of [
+  ...money.sessions,
+  ...money.realDay.sessions,
+]) {
   test(`money case ${id}`, () => {
     const figures = figuresOf(sampleSession(amounts));
 
@@ -35,7 +46,10 @@ test('a blank cash return differs from ¥0', () => {
 
 test('par compares values, not the way they were written', () => {
   assert.equal(isPar({ lend: { units: 1, yen: 20 }, exchange: { units: 50, yen: 1000 } }), true);
-  assert.equal(isPar({ lend: { units: 46, yen: 1000 }, exchange: { units: 50, yen: 1000 } }), false);
+  assert.equal(
+    isPar({ lend: { units: 46, yen: 1000 }, exchange: { units: 50, yen: 1000 } }),
+    false
+  );
 });
 
 // The oracle follows the written formulas in exact fractions, and shares nothing with the rules.
@@ -65,7 +79,8 @@ const oracle = (s: Amounts) => {
 
 test('every figure equals a BigInt oracle, up to the limits', () => {
   // Small values make exact halves and zeros common; large ones outgrow a double's products.
-  const upTo = (min: number, max: number) => fc.oneof(fc.integer({ min, max: 8 }), fc.integer({ min, max }));
+  const upTo = (min: number, max: number) =>
+    fc.oneof(fc.integer({ min, max: 8 }), fc.integer({ min, max }));
   const units = upTo(0, LIMITS.units);
   const yen = upTo(0, LIMITS.yen);
   const rate = fc.record({ units: upTo(1, LIMITS.rateSide), yen: upTo(1, LIMITS.rateSide) });

@@ -11,7 +11,8 @@ test('days that exist, and their weekdays, agree with date-fns', () => {
         const text = `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 
         assert.equal(isCalendarDay(text), isExists(year, month - 1, day), text);
-        if (isCalendarDay(text)) assert.equal(weekdayOf(text), getDay(new Date(year, month - 1, day)));
+        if (isCalendarDay(text))
+          assert.equal(weekdayOf(text), getDay(new Date(year, month - 1, day)));
       }
     }
   }

@@ -21,7 +21,9 @@ test('a lend price with tax stays in the corner that players name it by', () => 
 
 test('an exchange value above the lend price is unusual, and above twice it a slip', () => {
   assert.deepEqual(
-    [56, 50, 49, 25, 24].map((units) => judgeExchange({ lend: per1000(50), exchange: per1000(units) })),
+    [56, 50, 49, 25, 24].map((units) =>
+      judgeExchange({ lend: per1000(50), exchange: per1000(units) })
+    ),
     ['usual', 'usual', 'aboveLend', 'aboveLend', 'slip']
   );
 });

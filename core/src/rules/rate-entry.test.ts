@@ -7,7 +7,8 @@ import { compareRates } from './balance';
 import { entryOfRate, rateFromEntry, type RateStyle } from './rate-entry';
 import { ratePresets } from './rate-presets';
 
-const read = (style: RateStyle, amount: string, prizeYen = '') => rateFromEntry({ style, amount, prizeYen });
+const read = (style: RateStyle, amount: string, prizeYen = '') =>
+  rateFromEntry({ style, amount, prizeYen });
 const style = fc.constantFrom<RateStyle>('per1000', 'per100', 'yenEach', 'prize');
 
 test('rates said as players say them become exact pairs', () => {
@@ -31,16 +32,26 @@ test('a bad rate names its cause', () => {
 });
 
 test('presets scale to the corner', () => {
-  assert.deepEqual(ratePresets('slot', 5, 'lend').map(({ units }) => units), [200, 188, 184]);
+  assert.deepEqual(
+    ratePresets('slot', 5, 'lend').map(({ units }) => units),
+    [200, 188, 184]
+  );
   assert.deepEqual(ratePresets('slot', 6.25, 'lend'), []);
 });
 
 test('showing a rate in the form and reading it back never changes it', () => {
-  const side = fc.oneof(fc.integer({ min: 1, max: 400 }), fc.constant(1000), fc.integer({ min: 1, max: 100_000 }));
+  const side = fc.oneof(
+    fc.integer({ min: 1, max: 400 }),
+    fc.constant(1000),
+    fc.integer({ min: 1, max: 100_000 })
+  );
 
   fc.assert(
     fc.property(fc.record({ units: side, yen: side }), style, (rate, preferred) => {
-      assert.equal(compareRates(rateSchema.parse(rateFromEntry(entryOfRate(rate, preferred))), rate), 0);
+      assert.equal(
+        compareRates(rateSchema.parse(rateFromEntry(entryOfRate(rate, preferred))), rate),
+        0
+      );
     }),
     { seed: 56, numRuns: 5000 }
   );

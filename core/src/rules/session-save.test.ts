@@ -22,20 +22,26 @@ const nonPar = { ...DEFAULT_CORNERS.slot, exchange: { units: 56, yen: 1000 } };
 let ledger: Ledger;
 const apply = (change: LedgerChange) => (ledger = applyChange(ledger, change));
 const read = (id: string) => ledger.sessions.get(id)!;
-const edit = (id: string, fields: Partial<Session>, links?: 'unlink') => apply(editSession(ledger, id, () => fields, NOW, links));
+const edit = (id: string, fields: Partial<Session>, links?: 'unlink') =>
+  apply(editSession(ledger, id, () => fields, NOW, links));
 const add = (fields: Partial<Session>) => {
   const session = sampleSession({ store, ...fields });
 
   apply(saveSession(ledger, session, NOW));
   return session.id;
 };
-const move = (fromId: string, fields: Partial<Session>) => add({ ...sessionAfterMove(read(fromId), sampleSession().id, NOW), ...fields });
-const short = (missingUnits: number) => ({ reason: { code: 'storedShort', ...card, missingUnits } });
+const move = (fromId: string, fields: Partial<Session>) =>
+  add({ ...sessionAfterMove(read(fromId), sampleSession().id, NOW), ...fields });
+const short = (missingUnits: number) => ({
+  reason: { code: 'storedShort', ...card, missingUnits },
+});
 
 beforeEach(() => {
   const corners = Object.values(DEFAULT_CORNERS);
 
-  ledger = ledgerWith({ stores: [{ ...store, prefecture: '', city: '', isPrivate: true, corners, updatedAt: 0 }] });
+  ledger = ledgerWith({
+    stores: [{ ...store, prefecture: '', city: '', isPrivate: true, corners, updatedAt: 0 }],
+  });
   apply(setStoredBalance(ledger, card, 300, sampleId(1), 0));
 });
 
@@ -77,7 +83,9 @@ test('a card left short by a group edit blocks only what lowers it further', () 
 });
 
 test('stored units need a store, unless the session is outside the stored sum', () => {
-  assert.throws(() => add({ store: undefined, investStored: 1 }), { reason: { code: 'storedNeedsStore' } });
+  assert.throws(() => add({ store: undefined, investStored: 1 }), {
+    reason: { code: 'storedNeedsStore' },
+  });
   edit(add({ investStored: 5000, isOutsideStored: true }), { investStored: 6000 });
   assert.equal(storedBalance(ledger, card), 300);
 });
@@ -88,8 +96,18 @@ test('the history shows each movement with the balance after it', () => {
   apply(setStoredBalance(ledger, card, 60, sampleId(3), NOW + 86_400_001));
 
   assert.deepEqual(
-    storedHistory(storedMovements(ledger)).map(({ kind, units, balance }) => [kind, units, balance]),
-    [['correction', 10, 60], ['cashOut', -450, 50], ['deposit', 400, 500], ['replay', -200, 100], ['opening', 300, 300]]
+    storedHistory(storedMovements(ledger)).map(({ kind, units, balance }) => [
+      kind,
+      units,
+      balance,
+    ]),
+    [
+      ['correction', 10, 60],
+      ['cashOut', -450, 50],
+      ['deposit', 400, 500],
+      ['replay', -200, 100],
+      ['opening', 300, 300],
+    ]
   );
   assert.throws(() => cashOutStored(ledger, card, 61, sampleId(4), NOW), short(1));
   assert.throws(() => removeCorner(ledger, card, NOW), { reason: { code: 'cornerInUse' } });
@@ -112,7 +130,9 @@ test('a new session starts at the place last used, not at an import’s last row
   const machine = { id: 'm', name: '新ハナビ' };
 
   add({ machine, date: '2020-01-01', ...parCorner('slot', 5) });
-  apply({ put: { sessions: sampleSessions(3).map((row) => ({ ...row, isOutsideStored: true as const })) } });
+  apply({
+    put: { sessions: sampleSessions(3).map((row) => ({ ...row, isOutsideStored: true as const })) },
+  });
   const session = newSession(ledger, sampleId(5), NOW);
 
   assert.deepEqual([session.store, session.machine, session.lend.units], [store, machine, 200]);
@@ -125,7 +145,10 @@ test('linked sessions follow each other’s units and rates, or are unlinked', (
 
   edit(second, { carriedIn: 850, ...nonPar });
   assert.deepEqual([read(first).outUnits, read(first).carriedOut], [850, 850]);
-  assert.deepEqual([read(first).exchange, read(third).exchange], [nonPar.exchange, nonPar.exchange]);
+  assert.deepEqual(
+    [read(first).exchange, read(third).exchange],
+    [nonPar.exchange, nonPar.exchange]
+  );
 
   edit(second, { carriedOut: 400 }, 'unlink');
   assert.deepEqual([read(second).previousId, read(second).nextId], [first, undefined]);
@@ -152,7 +175,9 @@ test('an edit is stamped later than its copy, whatever the clock says', () => {
 
 test('a full ledger takes edits but no new session', () => {
   const session = sampleSession();
-  const sessions = new Map(Array.from({ length: LIMITS.sessions - 1 }, (_, n) => [String(n), session]));
+  const sessions = new Map(
+    Array.from({ length: LIMITS.sessions - 1 }, (_, n) => [String(n), session])
+  );
 
   ledger = { ...ledger, sessions };
   edit(add({}), { investYen: 1000 });

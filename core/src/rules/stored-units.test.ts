@@ -14,8 +14,13 @@ import { sessionAfterMove } from './session-start';
 import { setStoredBalance } from './store-edits';
 import { storedBalance } from './stored-units';
 
-const PLACES = ['east', 'west'].flatMap((id) => [20, 5].map((price) => ({ store: { id, name: id }, ...parCorner('slot', price) })));
-const cardAt = (place: (typeof PLACES)[number]) => ({ storeId: place.store.id, cornerKey: cornerKey(place) });
+const PLACES = ['east', 'west'].flatMap((id) =>
+  [20, 5].map((price) => ({ store: { id, name: id }, ...parCorner('slot', price) }))
+);
+const cardAt = (place: (typeof PLACES)[number]) => ({
+  storeId: place.store.id,
+  cornerKey: cornerKey(place),
+});
 
 const step = fc.record({
   kind: fc.constantFrom('save', 'edit', 'relocate', 'move', 'delete', 'correct'),
@@ -28,12 +33,18 @@ const step = fc.record({
 });
 type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
 
-const changeFor = (ledger: Ledger, { kind, target, place, isLinkKept, ...typed }: Step, n: number): LedgerChange => {
+const changeFor = (
+  ledger: Ledger,
+  { kind, target, place, isLinkKept, ...typed }: Step,
+  n: number
+): LedgerChange => {
   const amounts = { ...typed, outUnits: typed.deposit + typed.carriedOut };
   const old = [...ledger.sessions.values()][target % ledger.sessions.size];
-  const save = (session: Session) => saveSession(ledger, session, n, isLinkKept ? 'follow' : 'unlink');
+  const save = (session: Session) =>
+    saveSession(ledger, session, n, isLinkKept ? 'follow' : 'unlink');
 
-  if (kind === 'correct') return setStoredBalance(ledger, cardAt(place), typed.deposit * 3, sampleId(n), n);
+  if (kind === 'correct')
+    return setStoredBalance(ledger, cardAt(place), typed.deposit * 3, sampleId(n), n);
   if (kind === 'save' || !old) return save(sampleSession({ ...place, ...amounts }));
   if (kind === 'edit') return save({ ...old, ...amounts });
   if (kind === 'relocate') return save({ ...old, ...place });
@@ -60,7 +71,8 @@ test('any order of save, edit, move and delete leaves the right stored balance a
         try {
           const change = changeFor(ledger, next, n);
 
-          if (next.kind === 'correct') counters.set(JSON.stringify(cardAt(next.place)), next.deposit * 3);
+          if (next.kind === 'correct')
+            counters.set(JSON.stringify(cardAt(next.place)), next.deposit * 3);
           for (const id of change.remove?.sessions ?? []) book(ledger.sessions.get(id), -1);
           for (const session of change.put?.sessions ?? []) {
             book(ledger.sessions.get(session.id), -1);
@@ -78,7 +90,8 @@ test('any order of save, edit, move and delete leaves the right stored balance a
           assert.ok(units >= 0);
         }
         for (const session of ledger.sessions.values()) {
-          if (session.previousId) assert.equal(ledger.sessions.get(session.previousId)?.nextId, session.id);
+          if (session.previousId)
+            assert.equal(ledger.sessions.get(session.previousId)?.nextId, session.id);
           if (!session.nextId) continue;
           assert.equal(ledger.sessions.get(session.nextId)?.previousId, session.id);
           assert.ok(linkHolds(session, ledger.sessions.get(session.nextId)!));
@@ -88,5 +101,8 @@ test('any order of save, edit, move and delete leaves the right stored balance a
     }),
     { seed: 9, numRuns: 200 }
   );
-  assert.ok(Object.values(seen).every((count) => count > 500), JSON.stringify(seen));
+  assert.ok(
+    Object.values(seen).every((count) => count > 500),
+    JSON.stringify(seen)
+  );
 });

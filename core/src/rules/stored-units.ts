@@ -107,14 +107,14 @@ export const findShortfall = (
 
 export const cardId = (card: Card): string => `${card.storeId}/${card.cornerKey}`;
 
-/** Newest first, each with the balance of its own card after it. */
+/** The last entered first, each with the balance of its own card after it. */
 export const storedHistory = (
   movements: StoredMovement[]
 ): (StoredMovement & { balance: number })[] => {
   const balances = new Map<string, number>();
 
   return [...movements]
-    .sort((a, b) => newestFirst(b, a))
+    .sort((a, b) => a.createdAt - b.createdAt)
     .map((movement) => {
       const balance = (balances.get(cardId(movement)) ?? 0) + movement.units;
 

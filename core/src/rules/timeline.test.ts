@@ -11,7 +11,8 @@ import type { Totals } from './totals';
 
 const assertAddsUp = (totals: Totals, sessions: readonly Session[]) => {
   const rows = sessions.filter((session) => !session.isInProgress);
-  const sum = (part: Session[], figure: (session: Session) => number) => part.reduce((total, row) => total + figure(row), 0);
+  const sum = (part: Session[], figure: (session: Session) => number) =>
+    part.reduce((total, row) => total + figure(row), 0);
   const corners = [...new Set(rows.map(cornerKey))].map((key) => {
     const own = rows.filter((row) => cornerKey(row) === key);
 
@@ -39,30 +40,43 @@ test('after any edits, rows add up to every day, month and lifetime total', () =
   });
 
   fc.assert(
-    fc.property(fc.integer({ min: 1, max: 999 }), fc.array(edit, { maxLength: 25 }), (seed, edits) => {
-      const pool = sampleSessions(40, seed);
-      const present = new Map(pool.slice(0, 25).map((session) => [session.id, session]));
-      let timeline = buildTimeline(present.values());
+    fc.property(
+      fc.integer({ min: 1, max: 999 }),
+      fc.array(edit, { maxLength: 25 }),
+      (seed, edits) => {
+        const pool = sampleSessions(40, seed);
+        const present = new Map(pool.slice(0, 25).map((session) => [session.id, session]));
+        let timeline = buildTimeline(present.values());
 
-      for (const { index, to } of edits) {
-        const old = present.get(pool[index]!.id);
-        const next = to && { ...pool[index]!, ...to };
+        for (const { index, to } of edits) {
+          const old = present.get(pool[index]!.id);
+          const next = to && { ...pool[index]!, ...to };
 
-        timeline = updateTimeline(timeline, old ? [old] : [], next ? [next] : []);
-        if (next) present.set(next.id, next);
-        else present.delete(pool[index]!.id);
+          timeline = updateTimeline(timeline, old ? [old] : [], next ? [next] : []);
+          if (next) present.set(next.id, next);
+          else present.delete(pool[index]!.id);
+        }
+
+        assert.deepEqual(timeline, buildTimeline(present.values()));
+        assertAddsUp(timeline.totals, [...present.values()]);
+        for (const { totals, days } of timeline.months) {
+          assertAddsUp(
+            totals,
+            days.flatMap((day) => day.sessions)
+          );
+          for (const day of days) assertAddsUp(day.totals, day.sessions);
+        }
+        const dates = [...sessionsOf(timeline)].map(({ date }) => date);
+
+        assert.deepEqual(
+          dates,
+          [...present.values()]
+            .map(({ date }) => date)
+            .sort()
+            .reverse()
+        );
       }
-
-      assert.deepEqual(timeline, buildTimeline(present.values()));
-      assertAddsUp(timeline.totals, [...present.values()]);
-      for (const { totals, days } of timeline.months) {
-        assertAddsUp(totals, days.flatMap((day) => day.sessions));
-        for (const day of days) assertAddsUp(day.totals, day.sessions);
-      }
-      const dates = [...sessionsOf(timeline)].map(({ date }) => date);
-
-      assert.deepEqual(dates, [...present.values()].map(({ date }) => date).sort().reverse());
-    }),
+    ),
     { seed: 6, numRuns: 200 }
   );
 });

@@ -24,9 +24,7 @@ export const EMPTY_TIMELINE: Timeline = { totals: emptyTotals(), months: [] };
 
 const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
-type Dated = Pick<Session, 'id' | 'date' | 'createdAt'>;
-
-export const newestFirst = (a: Dated, b: Dated): number =>
+export const newestFirst = (a: Session, b: Session): number =>
   compareText(b.date, a.date) || b.createdAt - a.createdAt || compareText(b.id, a.id);
 
 const groupBy = <T>(items: Iterable<T>, keyOf: (item: T) => string): Map<string, T[]> => {

@@ -5,7 +5,17 @@ import { test } from 'node:test';
 import { parseAmount, parseSignedAmount } from './typed-number';
 
 test('amounts are read as a Japanese keyboard gives them', () => {
-  for (const text of ['12000', '12,000', '１２，０００円', '¥12,000', '￥１２０００', ' 12 000 ', '12000.0', '+12000', '12、000']) {
+  for (const text of [
+    '12000',
+    '12,000',
+    '１２，０００円',
+    '¥12,000',
+    '￥１２０００',
+    ' 12 000 ',
+    '12000.0',
+    '+12000',
+    '12、000',
+  ]) {
     assert.equal(parseAmount(text, 1e7), 12_000, text);
   }
   assert.equal(parseSignedAmount('▲7,000', 1e7), -7000);
@@ -16,7 +26,7 @@ test('amounts are read as a Japanese keyboard gives them', () => {
 test('a bad amount names its cause', () => {
   const causes = {
     '-500': 'negative',
-    'ー５００': 'negative',
+    ー５００: 'negative',
     '12.5': 'fraction',
     '10000001': 'tooLarge',
     ['9'.repeat(400)]: 'tooLarge',
@@ -27,7 +37,8 @@ test('a bad amount names its cause', () => {
     '': 'notNumber',
   };
 
-  for (const [text, cause] of Object.entries(causes)) assert.equal(parseAmount(text, 1e7), cause, text);
+  for (const [text, cause] of Object.entries(causes))
+    assert.equal(parseAmount(text, 1e7), cause, text);
 });
 
 test('any text gives a cause, or a whole number made of the digits typed', () => {

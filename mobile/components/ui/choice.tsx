@@ -34,7 +34,7 @@ export const Choice = <Value extends string>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          className="grow"
+          className="grow px-2"
           testID={testID && `${testID}-${option.value}`}
         />
       ))}

@@ -13,7 +13,7 @@ interface DialogProps {
 /** A centred box for a question or one input. Open while mounted. */
 export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => (
   <Overlay place="centre" onClose={onClose}>
-    <View className="shrink rounded-xl bg-background" testID="dialog">
+    <View className="shrink rounded-xl border border-border bg-background" testID="dialog">
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
         <Text role="heading" variant="heading">
           {title}

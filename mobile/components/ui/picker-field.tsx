@@ -36,7 +36,9 @@ export const PickerField = ({
         field.error ? 'border-destructive' : 'border-input'
       )}>
       {icon && <Icon name={icon} size={18} color="muted-foreground" />}
-      <Text numberOfLines={1} className={cn('flex-1', !value && 'text-muted-foreground')}>
+      <Text
+        numberOfLines={2}
+        className={cn('flex-1 py-1 leading-5', !value && 'text-muted-foreground')}>
         {value ?? placeholder}
       </Text>
       <Icon name="chevron-down" size={16} color="muted-foreground" />

@@ -24,12 +24,11 @@ export const ToastHost = (): ReactElement | null => {
 
   if (!toast) return null;
   const isError = toast.tone === 'error';
+  // An error stays clear of the keyboard; the rest stay clear of the totals and of a form's footer.
+  const place = isError ? { top: insets.top + 56 } : { bottom: insets.bottom + 124 };
 
   return (
-    <View
-      pointerEvents="none"
-      className="absolute inset-x-4 items-center"
-      style={{ top: insets.top + 8 }}>
+    <View pointerEvents="none" className="absolute inset-x-4 items-center" style={place}>
       <View className={cn('rounded-lg px-4 py-2.5', isError ? 'bg-destructive' : 'bg-foreground')}>
         <Text
           role="alert"

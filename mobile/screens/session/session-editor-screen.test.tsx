@@ -14,16 +14,31 @@ const earlier = sampleSession({ store, machine: { id: 'm', name: '新ハナビ' 
 
 const sessions = () => [...useLedgerState.getState().ledger.sessions.values()];
 const press = (testId: string) => act(async () => void fireEvent.press(screen.getByTestId(testId)));
-const type = (testId: string, text: string) => act(async () => fireEvent.changeText(screen.getByTestId(testId), text));
+const type = (testId: string, text: string) =>
+  act(async () => fireEvent.changeText(screen.getByTestId(testId), text));
 const answer = (label: string) =>
-  act(async () => jest.mocked(Alert.alert).mock.lastCall![2]!.find(({ text }) => text === label)!.onPress!());
+  act(async () =>
+    jest.mocked(Alert.alert).mock.lastCall![2]!.find(({ text }) => text === label)!.onPress!()
+  );
 
 beforeEach(async () => {
   jest.spyOn(Alert, 'alert').mockReset().mockImplementation();
   await renderApp({
     sessions: [earlier],
-    stores: [{ ...store, prefecture: '', city: '', isPrivate: true, corners: [nonPar], updatedAt: 0 }],
-    storedEntries: [{ id: sampleId(1), storeId: store.id, cornerKey: 'slot:20', kind: 'opening', units: 300, date: '2026-01-01', createdAt: 0 }],
+    stores: [
+      { ...store, prefecture: '', city: '', isPrivate: true, corners: [nonPar], updatedAt: 0 },
+    ],
+    storedEntries: [
+      {
+        id: sampleId(1),
+        storeId: store.id,
+        cornerKey: 'slot:20',
+        kind: 'opening',
+        units: 300,
+        date: '2026-01-01',
+        createdAt: 0,
+      },
+    ],
   });
   await press('add-session');
 });
@@ -39,7 +54,13 @@ test('a repeat session starts at the last place, shows its figures while typing,
 
   await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
   expect(sessions()).toHaveLength(2);
-  expect(sessions()[1]).toMatchObject({ store, machine: earlier.machine, ...nonPar, investYen: 10_000, outUnits: 560 });
+  expect(sessions()[1]).toMatchObject({
+    store,
+    machine: earlier.machine,
+    ...nonPar,
+    investYen: 10_000,
+    outUnits: 560,
+  });
   expect(screen.queryByTestId('save-session')).toBeNull();
   expect(Alert.alert).not.toHaveBeenCalled();
 });
