@@ -1,9 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { parCorner } from '@pachinko-ledger/core/rules/corner';
 import { sampleId, sampleSession, sampleSessions } from '@pachinko-ledger/core/testing/samples';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { openApp, shown } from './support/app';
+import { logSession, openApp, saveEditor, shown } from './support/app';
+import { countMarks } from './support/charts';
 import { openAppWith } from './support/seed';
 
 const store = (n: number, name: string) => ({ id: sampleId(n), name });
@@ -13,16 +14,6 @@ const SESSIONS = [
   sampleSession({ date: '2026-05-31', investYen: 1000, outUnits: 300, note: 'ハナビで粘った' }),
   sampleSession({ date: '2026-05-31', ...parCorner('pachinko', 1), investYen: 500 }),
 ];
-
-/** Each dot or bar is one subpath. */
-const countMarks = (page: Page, testId: string) =>
-  page
-    .getByTestId(testId)
-    .evaluateAll(
-      (paths) => paths.flatMap((path) => path.getAttribute('d')?.match(/M/g) ?? []).length
-    );
-
-test.beforeEach(({ page }) => page.clock.setFixedTime('2026-05-31T12:00+09:00'));
 
 test('an empty ledger shows both charts and Add on the smallest phone', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
@@ -34,6 +25,20 @@ test('an empty ledger shows both charts and Add on the smallest phone', async ({
   }
   expect(await countMarks(page, 'cumulative-dots')).toBe(0);
   expect(await countMarks(page, 'monthly-bars')).toBe(0);
+});
+
+test('each save reaches the total, the list and both charts', async ({ page }) => {
+  await openApp(page);
+  await logSession(page, { investYen: 10_000, outUnits: 600 });
+
+  await expect(shown(page, 'ledger-total')).toHaveText('+¥2,000');
+  expect(await countMarks(page, 'cumulative-dots')).toBe(1);
+  expect(await countMarks(page, 'monthly-bars')).toBe(1);
+
+  await logSession(page, { investYen: 2000, outUnits: 0 });
+  await expect(shown(page, 'session-row')).toHaveText([/-¥2,000/, /\+¥2,000/]);
+  await expect(shown(page, 'monthly-chart-reading')).toHaveText(/\d{4}¥0$/);
+  expect(await countMarks(page, 'monthly-bars')).toBe(1);
 });
 
 test('a finger reads the charts, and the range narrows them', async ({ page }) => {
@@ -63,6 +68,7 @@ test('a finger reads the charts, and the range narrows them', async ({ page }) =
 });
 
 test('the filter and the calendar narrow the same ledger', async ({ page }) => {
+  await page.clock.setFixedTime('2026-05-31T12:00+09:00');
   await openAppWith(page, SESSIONS);
   await shown(page, 'toggle-filter').tap();
   await shown(page, 'filter-text').fill('はなび');
@@ -84,15 +90,22 @@ test('the filter and the calendar narrow the same ledger', async ({ page }) => {
   await expect(page).toHaveURL(/sessions\/new\?date=2026-04-15/);
 });
 
-test('a long ledger scrolls to its oldest session with few rows in the page', async ({ page }) => {
+test('a long ledger scrolls to its end with few rows drawn, and stays there', async ({ page }) => {
   const oldest = sampleSession({ date: '2001-01-01', store: store(9, '最初の店') });
   await openAppWith(page, [oldest, ...sampleSessions(400)]);
 
   await expect(async () => {
-    await shown(page, 'session-list').evaluate((list) => list.scrollTo(0, list.scrollHeight));
+    await shown(page, 'session-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
     await expect(page.getByText('最初の店')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [50], timeout: 90_000 });
+  }).toPass({ intervals: [50], timeout: 60_000 });
   expect(await shown(page, 'session-row').count()).toBeLessThan(100);
+
+  await page.getByText('最初の店').tap();
+  await shown(page, 'invest-yen').fill('7000');
+  await saveEditor(page);
+  await expect(shown(page, 'session-row').filter({ hasText: '最初の店' })).toContainText('-¥7,000');
+  await page.waitForTimeout(500);
+  await expect(page.getByText('最初の店')).toBeInViewport();
 });
 
 test("Analysis sorts, lists a row's sessions and keeps corners apart", async ({ page }) => {
@@ -149,7 +162,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
         ({ id, nodes }) => `${id}: ${nodes[0]?.html}`
       );
 
-    for (const step of ['unit-units', 'toggle-filter', 'toggle-calendar']) {
+    await shown(page, 'toggle-filter').tap();
+    await shown(page, 'filter-text').fill('駅前');
+    for (const step of ['unit-units', 'toggle-calendar']) {
       await shown(page, step).tap();
       expect(await faults()).toEqual([]);
     }

@@ -9,6 +9,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 
 import { useFormats } from '@/i18n/formats';
+import { signedNumber } from '@/i18n/signed-figures';
 
 import { cn } from '@/lib/utils';
 
@@ -29,7 +30,7 @@ const TableRow = ({ label, row, onPress, isSum = false }: TableRowProps): ReactE
   const corner =
     row.corner && unitsOf && `${formats.corner(row.corner)} · ${t(`common.unit.${unitsOf}`)}`;
   const signed = (value: number): string =>
-    unitsOf ? `${value > 0 ? '+' : ''}${formats.number(value)}` : formats.signedYen(value);
+    unitsOf ? signedNumber(formats, value) : formats.signedYen(value);
   const cells = {
     sessions: { text: formats.number(row.sessions), sign: 0 },
     total: { text: signed(row.total), sign: row.total },

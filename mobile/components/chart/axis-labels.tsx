@@ -5,7 +5,7 @@ import { View, type TextStyle } from 'react-native';
 import type { ChartLayout } from '@/components/chart/chart-layout';
 import { Text } from '@/components/ui/text';
 
-import { signedCompact } from '@/i18n/compact-number';
+import { signedCompact } from '@/i18n/signed-figures';
 
 export const VALUE_AXIS_WIDTH = 46;
 export const TIME_AXIS_HEIGHT = 14;

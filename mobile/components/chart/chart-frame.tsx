@@ -11,6 +11,7 @@ import SignedAmount from '@/components/money/signed-amount';
 import { Text } from '@/components/ui/text';
 
 import { useFormats } from '@/i18n/formats';
+import { signedAmount } from '@/i18n/signed-figures';
 
 import { usePalette } from '@/lib/use-palette';
 
@@ -49,8 +50,7 @@ const ChartFrame = ({
     if (!first || !last) return t('ledger.chart.blank', { title });
 
     const values = points.map(({ value }) => value);
-    const amount = (value: number): string =>
-      unitsOf ? formats.signedUnits(value, unitsOf) : formats.signedYen(value);
+    const amount = (value: number): string => signedAmount(formats, value, unitsOf);
 
     return t('ledger.chart.summary', {
       title,

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { layOutBars, layOutLine, nearestPoint, roundTicks } from '@/components/chart/chart-layout';
 import { barsPath } from '@/components/chart/chart-paths';
 
-import { signedCompact } from '@/i18n/compact-number';
+import { signedCompact } from '@/i18n/signed-figures';
 
 const SIZE = { width: 242, height: 116 };
 const TODAY = '2026-05-10';

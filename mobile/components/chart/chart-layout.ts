@@ -96,7 +96,7 @@ const place = (
   };
 };
 
-/** The line leaves zero at the left edge, a day before its first point. */
+/** The line leaves zero a day before its first point. */
 export const layOutLine = (
   series: readonly SeriesPoint[],
   size: Size,
@@ -105,9 +105,9 @@ export const layOutLine = (
   const lastDay = series.at(-1)?.at ?? today;
   const last = dayNumber(lastDay);
   const first = series[0] ? dayNumber(series[0].at) : last - 6;
+  const dayWidth = (size.width - 2 * INSET) / (last - first + 1);
   const xOf = (at: string): number =>
-    ((dayNumber(at.length > 7 ? at : `${at}-01`) - first + 1) / (last - first + 1)) *
-    (size.width - INSET);
+    INSET + (dayNumber(at.length > 7 ? at : `${at}-01`) - first + 1) * dayWidth;
   const labelled =
     last - first < MAX_DAYS_LABELLED
       ? labelledDays(first, last, size.width)

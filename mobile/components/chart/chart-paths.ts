@@ -1,4 +1,4 @@
-import type { ChartLayout, PlacedPoint } from '@/components/chart/chart-layout';
+import { INSET, type ChartLayout, type PlacedPoint } from '@/components/chart/chart-layout';
 
 // Each function gives one SVG path, so a chart has the same few nodes however long the ledger is.
 
@@ -11,7 +11,7 @@ export const gridPath = ({ valueTicks, width }: ChartLayout): string =>
   valueTicks.map(({ y }) => `M0 ${tenths(y)}H${width}`).join('');
 
 export const linePath = ({ points, zeroY }: ChartLayout): string =>
-  `M0 ${tenths(zeroY)}${points.map(({ x, y }) => `L${tenths(x)} ${tenths(y)}`).join('')}`;
+  `M${INSET} ${tenths(zeroY)}${points.map(({ x, y }) => `L${tenths(x)} ${tenths(y)}`).join('')}`;
 
 export const dotsPath = (points: readonly PlacedPoint[], radius: number): string => {
   const halfCircle = `a${radius} ${radius} 0 1 0`;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/text';
 
-import { signedCompact } from '@/i18n/compact-number';
 import { useFormats } from '@/i18n/formats';
+import { signedCompact, signedNumber } from '@/i18n/signed-figures';
 
 import { cn } from '@/lib/utils';
 
@@ -25,7 +25,7 @@ const DayNote = ({ amount }: DayNoteProps): ReactElement => {
 
   const describe = (value: number): string =>
     Math.abs(value) < COMPACT_FROM
-      ? `${value > 0 ? '+' : ''}${formats.number(value)}`
+      ? signedNumber(formats, value)
       : signedCompact(value, i18n.language);
 
   return (

@@ -19,6 +19,7 @@ import { Text } from '@/components/ui/text';
 import { useOpenSession } from '@/hooks/use-open-session';
 
 import { useFormats } from '@/i18n/formats';
+import { signedAmount } from '@/i18n/signed-figures';
 
 interface LedgerCalendarProps {
   timeline: Timeline;
@@ -64,7 +65,7 @@ const LedgerCalendar = ({
     const amount = totals && amountOf(totals, corner);
 
     if (amount === undefined) return totals && t('ledger.calendar.played');
-    return unitsOf ? formats.signedUnits(amount, unitsOf) : formats.signedYen(amount);
+    return signedAmount(formats, amount, unitsOf);
   };
 
   const renderDayNote = (date: string): ReactNode => {

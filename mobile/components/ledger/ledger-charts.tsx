@@ -52,7 +52,7 @@ const LedgerCharts = ({
   };
 
   return (
-    <View onLayout={handleLayout} className="gap-1.5 px-4">
+    <View onLayout={handleLayout} className="gap-1.5 px-4 pb-1">
       <CumulativeChart
         {...shared}
         series={cumulativeSeries(timeline, range, corner)}

@@ -51,7 +51,7 @@ const TimelineList = ({ timeline, unit, header, empty, ref }: TimelineListProps)
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerClassName={empty && entries.length === 0 ? 'grow' : 'pb-24'}
+      contentContainerClassName="grow pb-24"
       testID="session-list"
     />
   );

@@ -10,6 +10,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import AdBanner from '@/components/ad/ad-banner';
 import AnalysisTable from '@/components/analysis/analysis-table';
 import TableHeader from '@/components/analysis/table-header';
 import ExportCsvButton from '@/components/file/export-csv-button';
@@ -91,6 +92,7 @@ const AnalysisScreen = ({ navigation }: TabProps<'Analysis'>): ReactElement => {
           <AnalysisTable timeline={timeline} axis={axis} order={order} onOpen={handleOpen} />
         </>
       )}
+      <AdBanner />
     </Screen>
   );
 };

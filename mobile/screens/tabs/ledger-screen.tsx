@@ -4,8 +4,9 @@ import type { TimelineEntry } from '@pachinko-ledger/core/rules/timeline-entries
 import { cornersByPlay } from '@pachinko-ledger/core/rules/totals';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FlatList } from 'react-native';
+import { View, type FlatList } from 'react-native';
 
+import AdBanner from '@/components/ad/ad-banner';
 import CornerChoice from '@/components/ledger/corner-choice';
 import FilterBar from '@/components/ledger/filter-bar';
 import LedgerCalendar from '@/components/ledger/ledger-calendar';
@@ -63,12 +64,16 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
     <>
       <LedgerSummary {...view} isFiltered={isFiltered} />
       <LedgerCharts {...view} range={range} onRangeChange={setRange} />
+      {timeline.months.length > 0 && <AdBanner />}
     </>
   );
   const noSessions = (
-    <EmptyState message={t('ledger.empty')}>
-      <Button icon="add" label={t('common.add')} onPress={handleAdd} testID="add-first-session" />
-    </EmptyState>
+    <View className="grow">
+      <EmptyState message={t('ledger.empty')}>
+        <Button icon="add" label={t('common.add')} onPress={handleAdd} testID="add-first-session" />
+      </EmptyState>
+      <AdBanner />
+    </View>
   );
   // Above the blank charts, where the keyboard does not cover it.
   const noMatch = isFiltered && timeline.months.length === 0 && (

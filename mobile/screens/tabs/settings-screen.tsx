@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import AccountSection from '@/components/account/account-section';
+import PlanSection from '@/components/plan/plan-section';
 import DisplaySection from '@/components/settings/display-section';
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -32,6 +33,7 @@ const SettingsScreen = ({ navigation }: TabProps<'Settings'>): ReactElement => {
     <Screen title={t('common.tabs.Settings')}>
       <ScrollBody isFlush>
         <AccountSection />
+        <PlanSection />
         <SectionBand title={t('settings.places')} />
         {renderLink('Stores', 'storefront-outline')}
         {renderLink('Machines', 'grid-outline')}

@@ -1,4 +1,16 @@
-// Hermes on iOS has no compact notation in Intl.NumberFormat.
+import type { GameType } from '@pachinko-ledger/core/schemas/primitives';
+
+import type { Formats } from '@/i18n/formats';
+
+/** Medals or balls of `unitsOf`, else yen. */
+export const signedAmount = (formats: Formats, value: number, unitsOf?: GameType): string =>
+  unitsOf ? formats.signedUnits(value, unitsOf) : formats.signedYen(value);
+
+/** For a place that names the unit elsewhere. */
+export const signedNumber = (formats: Formats, value: number): string =>
+  `${value > 0 ? '+' : ''}${formats.number(value)}`;
+
+// Spelled out, since Intl's compact notation differs between Hermes and browsers.
 const STEPS: Record<'ja' | 'en', [size: number, suffix: string][]> = {
   ja: [
     [1e8, '億'],
