@@ -21,7 +21,7 @@ export const file: typeof english = {
     tooManySessions: 'このファイルでは、記録の上限の100,000件を超えてしまいます。',
     notText: 'テキストとして読めないファイルです。「CSV UTF-8」形式で保存し直してください。',
     notLedger:
-      '日付と金額の列が見つかりません。ExcelのファイルはCSVで保存し直し、バックアップは「バックアップ」から開いてください。',
+      '日付と金額の列が見つかりません。ExcelのファイルはCSVで保存し直し、バックアップは「バックアップと復元」から開いてください。',
     endlessRow:
       '{{place}}行目の終わりが見つかりません。閉じていない引用符（"）がないか確認してください。',
     notBackup:
@@ -69,10 +69,7 @@ export const file: typeof english = {
     gameType: '種別がわからない機種',
     outUnit: '「{{header}}」列の単位',
     outUnits: '枚・玉',
-    rates: '{{gameType}}のレート',
-    rateSummary: '{{corner}}・{{exchange}}で1,000円交換',
-    lend: '1,000円あたりの貸出',
-    exchange: '1,000円あたりの交換',
+    rates: 'レート（{{corner}}）',
     yenOnlyRates: '円で書かれた金額はレートの影響を受けません。',
     columns: '列の割り当て',
     unusedColumns: '取り込まない列：{{headers}}',
@@ -133,7 +130,7 @@ export const file: typeof english = {
     missingCells: '金額の列の前で行が終わっています。',
   },
   backup: {
-    title: 'バックアップ',
+    title: 'バックアップと復元',
     saveHeading: 'バックアップの作成',
     saveIntro:
       '収支、カウント、店舗、貯玉・貯メダル、機種の設定、アプリの設定を1つのファイルにまとめます。この端末以外の場所に保管してください。',

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import BackupAction from '@/components/file/backup-action';
 import RestorePreview from '@/components/file/restore-preview';
 import WorkStatus from '@/components/file/work-status';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { Text } from '@/components/ui/text';
 
 import { useBackup } from '@/hooks/use-backup';
 
@@ -51,34 +50,26 @@ const BackupScreen = (): ReactElement => {
     <Screen title={t('file.backup.title')} leave="back" footer={footer}>
       <ScrollBody key={chosen ? 'preview' : 'start'}>
         {chosen && <RestorePreview backup={chosen} />}
-        <View className="gap-2">
-          <Text role="heading" variant="strong">
-            {t('file.backup.saveHeading')}
-          </Text>
-          <Text variant="note">{t('file.backup.saveIntro')}</Text>
-          <Button
-            variant={chosen ? 'outline' : 'filled'}
-            icon="share-outline"
-            label={t('file.backup.save')}
-            isDisabled={isBusy}
-            onPress={save}
-            testID="backup-save"
-          />
-        </View>
-        <View className="gap-2 pt-2">
-          <Text role="heading" variant="strong">
-            {t('file.backup.restoreHeading')}
-          </Text>
-          <Text variant="note">{t('file.backup.restoreIntro')}</Text>
-          <Button
-            variant="outline"
-            icon="document-outline"
-            label={t('file.backup.choose')}
-            isDisabled={isBusy}
-            onPress={choose}
-            testID="restore-choose"
-          />
-        </View>
+        <BackupAction
+          heading={t('file.backup.saveHeading')}
+          intro={t('file.backup.saveIntro')}
+          variant={chosen ? 'outline' : 'filled'}
+          icon="share-outline"
+          label={t('file.backup.save')}
+          isDisabled={isBusy}
+          onPress={save}
+          testID="backup-save"
+        />
+        <BackupAction
+          heading={t('file.backup.restoreHeading')}
+          intro={t('file.backup.restoreIntro')}
+          variant="outline"
+          icon="document-outline"
+          label={t('file.backup.choose')}
+          isDisabled={isBusy}
+          onPress={choose}
+          testID="restore-choose"
+        />
       </ScrollBody>
     </Screen>
   );
