@@ -11,5 +11,5 @@ export const startBackgroundWork = (): void => {
   followOtherTabs();
   startCounterUpkeep();
   startSharing();
-  preloadCatalogs();
+  void preloadCatalogs();
 };
