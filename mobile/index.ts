@@ -10,12 +10,12 @@ import { Platform } from 'react-native';
 import Root from '@/root';
 import { finishStartUp } from '@/start-up';
 
-import { openLedger } from '@/state/ledger-state';
+import { launchLedger } from '@/state/ledger-state';
 
 import { DISPLAY_FONT } from '@/lib/theme';
 
 void preventAutoHideAsync();
-void openLedger();
+void launchLedger();
 
 // Phones have the font built in. The web shows the system face until it arrives.
 if (Platform.OS === 'web') {

@@ -3,7 +3,7 @@ const {
 } = require('jest-expo/jest-preset');
 
 // These ship raw JSX or only ES modules.
-const UNBUILT = '@rn-primitives|react-native-calendars|react-native-swipe-gestures|uuid';
+const UNBUILT = '@rn-primitives|react-native-calendars|react-native-swipe-gestures';
 
 module.exports = {
   preset: 'jest-expo/ios',

@@ -9,12 +9,16 @@ import type { Ledger, LedgerChange, RecordOf } from '@pachinko-ledger/core/schem
 import { create } from 'zustand';
 
 import { disk } from '@/storage/disk';
+import { readCover, writeCover } from '@/storage/ledger-cover';
 import { hasDamage, loadLedger, NewerLedgerError, type Layout } from '@/storage/ledger-load';
 import { saveChange } from '@/storage/ledger-save';
 
 export interface LedgerState {
-  /** `newer`: a later version of the app wrote the ledger, and this one leaves it alone. */
-  status: 'loading' | 'ready' | 'failed' | 'newer';
+  /**
+   * `cover`: only the preferences and the timeline's totals and newest sessions are there yet.
+   * `newer`: a later version of the app wrote the ledger, and this one leaves it alone.
+   */
+  status: 'loading' | 'cover' | 'ready' | 'failed' | 'newer';
   ledger: Ledger;
   timeline: Timeline;
   /** Part of what was stored could not be read, and is kept aside. */
@@ -28,7 +32,12 @@ export const useLedgerState = create<LedgerState>(() => ({
   isDamaged: false,
 }));
 
+// Time for the cover to be drawn, and for a burst of saves to end.
+const DRAW_MS = 60;
+const QUIET_MS = 400;
+
 let layout: Layout | undefined;
+let coverTimer: ReturnType<typeof setTimeout> | undefined;
 let lastTurn: Promise<unknown> = Promise.resolve();
 
 const inTurn = <T>(work: () => Promise<T>): Promise<T> => {
@@ -36,6 +45,28 @@ const inTurn = <T>(work: () => Promise<T>): Promise<T> => {
 
   lastTurn = result.catch(() => undefined);
   return result;
+};
+
+const renewCoverSoon = (): void => {
+  const renew = async (): Promise<void> =>
+    layout && writeCover(disk, layout.pointerText, useLedgerState.getState());
+
+  clearTimeout(coverTimer);
+  // Without a cover the next launch is only slower.
+  coverTimer = setTimeout(() => inTurn(renew).catch(() => undefined), QUIET_MS);
+};
+
+const showCover = async (): Promise<boolean> => {
+  const cover = await readCover(disk).catch(() => undefined);
+  if (!cover) return false;
+
+  useLedgerState.setState({
+    status: 'cover',
+    ledger: applyChange(EMPTY_LEDGER, { put: { preferences: [cover.preferences] } }),
+    timeline: cover.timeline,
+  });
+  await new Promise((resolve) => setTimeout(resolve, DRAW_MS));
+  return true;
 };
 
 const load = async (): Promise<void> => {
@@ -57,6 +88,15 @@ const load = async (): Promise<void> => {
 
 /** Reads the ledger from the disk. A failure shows in `status`. */
 export const openLedger = (): Promise<void> => inTurn(load);
+
+/** At launch: shows the cover first, so that a long ledger opens as quickly as a short one. */
+export const launchLedger = (): Promise<void> =>
+  inTurn(async () => {
+    const isCovered = await showCover();
+
+    await load();
+    if (!isCovered || useLedgerState.getState().isDamaged) renewCoverSoon();
+  });
 
 export const followOtherTabs = (): void => disk.onOutsideSwitch(() => void openLedger());
 
@@ -87,7 +127,10 @@ export const commitLedger = (plan: (ledger: Ledger) => LedgerChange): Promise<vo
       const change = plan(ledger);
 
       if (touchedCollections(change).length === 0) return;
-      if (await saveChange(disk, layout, ledger, change)) return showChange(change);
+      if (await saveChange(disk, layout, ledger, change)) {
+        renewCoverSoon();
+        return showChange(change);
+      }
       await load();
     }
     throw new Error('The ledger is not open');

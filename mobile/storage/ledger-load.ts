@@ -31,6 +31,9 @@ export interface Layout {
   isPointerDamaged: boolean;
 }
 
+// Reading in batches lets the screen answer between them.
+const CHUNKS_PER_READ = 20;
+
 export class NewerLedgerError extends Error {}
 
 const byCollection = <T>(): Record<Collection, Map<string, T>> =>
@@ -61,24 +64,30 @@ export const loadLedger = async (disk: Disk): Promise<{ ledger: Ledger; layout: 
   if (stored === 'newer') throw new NewerLedgerError();
 
   const pointer = stored ?? recoverPointer(chunkKeys);
-  const texts = await disk.readEach(pointer.chunks);
-  const hasGaps = texts.includes(undefined);
-  if (hasGaps && (await disk.read(POINTER_KEY)) !== pointerText) return loadLedger(disk);
-
   const records = byCollection<StoredRecord>();
   const homes = byCollection<Chunk>();
-  const chunks = pointer.chunks.map((key, index) => {
-    const { collection } = parseChunkKey(key) as { collection: Collection };
-    const decoded = decodeChunk(collection, texts[index]);
-    const chunk: Chunk = { key, collection, ids: [], health: decoded.health };
+  const chunks: Chunk[] = [];
 
-    for (const record of decoded.records) {
-      chunk.ids.push(record.id);
-      records[collection].set(record.id, record);
-      homes[collection].set(record.id, chunk);
-    }
-    return chunk;
-  });
+  for (let start = 0; start < pointer.chunks.length; start += CHUNKS_PER_READ) {
+    const batch = pointer.chunks.slice(start, start + CHUNKS_PER_READ);
+    const texts = await disk.readEach(batch);
+
+    batch.forEach((key, index) => {
+      const { collection } = parseChunkKey(key) as { collection: Collection };
+      const decoded = decodeChunk(collection, texts[index]);
+      const chunk: Chunk = { key, collection, ids: [], health: decoded.health };
+
+      for (const record of decoded.records) {
+        chunk.ids.push(record.id);
+        records[collection].set(record.id, record);
+        homes[collection].set(record.id, chunk);
+      }
+      chunks.push(chunk);
+    });
+  }
+  const hasGaps = chunks.some(({ health }) => health === 'unread');
+  // Another tab may have replaced a chunk while this one was reading.
+  if (hasGaps && (await disk.read(POINTER_KEY)) !== pointerText) return loadLedger(disk);
 
   const wanted = new Set([...pointer.chunks, ...pointer.setAside]);
   const abandoned = chunkKeys.filter((key) => !wanted.has(key));

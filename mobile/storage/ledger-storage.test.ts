@@ -4,9 +4,10 @@ import { sampleSession, sampleSessions } from '@pachinko-ledger/core/testing/sam
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
-import { commitLedger, openLedger, useLedgerState } from '@/state/ledger-state';
+import { commitLedger, launchLedger, openLedger, useLedgerState } from '@/state/ledger-state';
 
 import { disk } from '@/storage/disk';
+import { readCover, writeCover } from '@/storage/ledger-cover';
 import { POINTER_KEY } from '@/storage/ledger-format';
 import { loadLedger } from '@/storage/ledger-load';
 
@@ -184,4 +185,24 @@ test('saves made at the same moment are all kept', async () => {
     sessions.map((session) => commitLedger(() => ({ put: { sessions: [session] } })))
   );
   expect(await onDisk()).toBe(contents(applyChange(EMPTY_LEDGER, { put: { sessions } })));
+});
+
+test('a launch shows the cover’s totals first, and never those of an outdated cover', async () => {
+  await startWith(sampleSessions(500));
+  await writeCover(disk, await disk.read(POINTER_KEY), shown());
+  const { totals } = shown().timeline;
+  const steps: unknown[] = [];
+  const unsubscribe = useLedgerState.subscribe(({ status, timeline, ledger }) =>
+    steps.push([status, timeline.totals, ledger.sessions.size])
+  );
+
+  await launchLedger();
+  unsubscribe();
+  expect(steps).toEqual([
+    ['cover', totals, 0],
+    ['ready', totals, 500],
+  ]);
+
+  await commitLedger(() => ({ put: { sessions: [sampleSession({ investYen: 1000 })] } }));
+  expect(await readCover(disk)).toBeUndefined();
 });
