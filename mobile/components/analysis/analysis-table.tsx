@@ -14,6 +14,7 @@ import { FlatList } from 'react-native';
 
 import { labelRow } from '@/components/analysis/row-label';
 import TableRow from '@/components/analysis/table-row';
+import MeasuredCell from '@/components/ledger/measured-cell';
 import { Text } from '@/components/ui/text';
 
 import { useDisplayUnit } from '@/hooks/use-display-unit';
@@ -48,6 +49,7 @@ const AnalysisTable = ({ timeline, axis, order, onOpen }: AnalysisTableProps): R
       key={axis}
       data={sorted}
       keyExtractor={rowId}
+      CellRendererComponent={MeasuredCell}
       initialNumToRender={12}
       windowSize={5}
       renderItem={({ item }) => (
