@@ -28,9 +28,9 @@ export const plan = {
   keepsData:
     'The ledger, the counter and {{free}} groups are free. When a plan ends, your records and groups stay.',
   purchase: 'Get for {{days}} days',
-  purchaseNamed: 'Get {{name}} for {{days}} days',
+  renew: 'Renew for {{days}} days from today',
   purchased: '{{name}} is active.',
-  purchaseFailed: 'The purchase did not go through.',
+  purchaseFailed: 'The purchase could not be completed.',
   noCharge: 'This is a development server: plans are free of charge.',
   unavailable: 'Purchase is unavailable. Plans that you already hold still work.',
   signedOut: 'Sign in to get a plan or restore purchases.',

@@ -30,7 +30,7 @@ export const plan: typeof english = {
   keepsData:
     '収支、カウント、グループ{{free}}個までは無料です。プランが終了しても、記録とグループは残ります。',
   purchase: '{{days}}日間利用する',
-  purchaseNamed: '{{name}}を{{days}}日間利用する',
+  renew: '今日から{{days}}日間に更新',
   purchased: '「{{name}}」が有効になりました。',
   purchaseFailed: '購入を完了できませんでした。',
   noCharge: '開発用サーバーのため、料金はかかりません。',
