@@ -239,3 +239,28 @@ test('every control fits the smallest phone, at a size for a thumb', async ({ pa
     expect(box.y + box.height).toBeLessThanOrEqual(tabBar.y);
   }
 });
+
+test('24 buttons scroll on the smallest phone, and scrolling counts nothing', async ({ page }) => {
+  const { send } = await fingersOn(page);
+
+  await shown(page, 'all-counts').tap();
+  await shown(page, 'edit-buttons').tap();
+  for (let button = 8; button <= 24; button++) {
+    await shown(page, 'setup-add-buttons').tap();
+    await shown(page, 'setup-name').fill(`とても長い名前のボタン${button}`);
+    await shown(page, 'setup-save').tap();
+    await expect(page.getByTestId('sheet')).toBeHidden();
+  }
+  await shown(page, 'leave-screen').tap();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(key(page, 23)).not.toBeInViewport();
+
+  const { x, y } = await centreOf(key(page, 10));
+  await send('touchStart', { x, y });
+  for (let dy = 20; dy <= 300; dy += 20) await send('touchMove', { x, y: y - dy });
+  await send('touchEnd');
+  await expect(key(page, 23)).toBeInViewport({ ratio: 0.9 });
+
+  await key(page, 23).tap();
+  await expect(shown(page, 'counter-value')).toHaveText([...Array(23).fill('0'), '1']);
+});

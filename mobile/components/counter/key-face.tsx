@@ -5,9 +5,14 @@ import { Text } from '@/components/ui/text';
 
 import { cn } from '@/lib/utils';
 
-const ROOMY_HEIGHT = 84;
-const ROOMY_WIDTH = 130;
-const DIGIT_WIDTH_EM = 0.62;
+const DIGIT_WIDTH_EM = 0.64;
+
+// `spare` is the height that the count leaves to the rest, and `inset` the padding on both sides.
+const SIZES = {
+  tall: { box: 'px-3.5 py-2.5', name: 'text-base', rate: 16, spare: 72, inset: 28 },
+  roomy: { box: 'px-3.5 py-2.5', name: 'text-base', rate: 15, spare: 48, inset: 28 },
+  tight: { box: 'px-2 pb-1.5 pt-1', name: 'text-xs', rate: 12, spare: 28, inset: 16 },
+};
 
 interface KeyFaceProps {
   name: string;
@@ -17,45 +22,50 @@ interface KeyFaceProps {
   height: number;
 }
 
-/** The name above, the rate at the left, and the count as large as the key allows. */
+/** The name, the rate, and the count as large as the key allows. A tall key stacks all three. */
 const KeyFace = ({ name, count, rate = '–', width, height }: KeyFaceProps): ReactElement => {
-  const isRoomy = height >= ROOMY_HEIGHT && width >= ROOMY_WIDTH;
+  const shape = height < 84 || width < 130 ? 'tight' : height < 130 ? 'roomy' : 'tall';
+  const size = SIZES[shape];
   const digits = String(count);
-  const rateSize = isRoomy ? 15 : 12;
-  const freeWidth = width - (isRoomy ? 28 : 18) - rate.length * rateSize * DIGIT_WIDTH_EM;
-  const fitting = Math.min(
-    height - (isRoomy ? 46 : 26),
-    freeWidth / digits.length / DIGIT_WIDTH_EM
-  );
-  const fontSize = Math.floor(Math.min(Math.max(fitting, 14), 64));
+  const rateWidth = shape === 'tall' ? 0 : rate.length * size.rate * DIGIT_WIDTH_EM;
+  const fitting = (width - size.inset - rateWidth) / digits.length / DIGIT_WIDTH_EM;
+  const fontSize = Math.floor(Math.max(Math.min(fitting, height - size.spare, 64), 16));
 
   return (
-    <View className={cn('flex-1 justify-between', isRoomy ? 'px-3.5 py-2.5' : 'px-2 pb-1.5 pt-1')}>
+    <View className={cn('flex-1 justify-between', size.box)}>
       <Text
-        numberOfLines={height >= 130 ? 2 : 1}
+        numberOfLines={height >= 170 ? 2 : 1}
         maxFontSizeMultiplier={1.2}
         selectable={false}
-        className={cn('font-bold', isRoomy ? 'text-base' : 'text-xs')}>
+        className={cn('font-bold', size.name)}>
         {name}
       </Text>
-      <View className="flex-row items-baseline justify-between">
+      <View
+        className={
+          shape === 'tall' ? 'items-end' : 'flex-row-reverse items-baseline justify-between'
+        }>
+        <Text
+          variant="figure"
+          allowFontScaling={false}
+          selectable={false}
+          // The font's tabular 2 has a spur that shows at this size.
+          style={{
+            fontSize,
+            lineHeight: Math.round(fontSize * 1.1),
+            fontVariant: ['proportional-nums'],
+          }}
+          testID="counter-value">
+          {digits}
+        </Text>
         <Text
           variant="figure"
           numberOfLines={1}
           allowFontScaling={false}
           selectable={false}
           className="shrink"
-          style={{ fontSize: rateSize, lineHeight: rateSize + 4 }}
+          style={{ fontSize: size.rate, lineHeight: size.rate + 4 }}
           testID="counter-rate">
           {rate}
-        </Text>
-        <Text
-          variant="figure"
-          allowFontScaling={false}
-          selectable={false}
-          style={{ fontSize, lineHeight: Math.round(fontSize * 1.1), letterSpacing: fontSize / 40 }}
-          testID="counter-value">
-          {digits}
         </Text>
       </View>
     </View>

@@ -42,6 +42,8 @@ const KeyGrid = ({ setup, stateKey, onEditButtons }: KeyGridProps): ReactElement
   return (
     <GestureHandlerRootView style={FILLING}>
       <ScrollView
+        // On the web a gesture reads its touch action only once.
+        key={String(isScrolling)}
         scrollEnabled={isScrolling}
         // The web reports no height for a screen that is out of sight.
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setRoom(layout)}
