@@ -109,3 +109,24 @@ export const joinGroup = async (page: Page, code: string) => {
   await submitCode(page, code);
   await expect(shown(page, 'group-settings')).toBeVisible();
 };
+
+/** A group made over the API, once every phone lists it. */
+export const formGroup = async (name: string, owner: Player, ...members: Player[]) => {
+  const { id } = await owner.api.ok('POST /groups', { name, mode: 'standard' });
+  const { code } = await owner.api.ok(`POST /groups/${id}/codes`);
+
+  for (const { api } of members) await api.ok('POST /groups/join', { code });
+  for (const { page } of [owner, ...members]) {
+    await expect(shown(page, 'group-row').filter({ hasText: name })).toContainText(
+      `${members.length + 1} member`
+    );
+  }
+  return id as string;
+};
+
+export const openNewSession = async (page: Page, investYen: number, outUnits: number) => {
+  await openTab(page, 'ledger');
+  await shown(page, 'add-session').tap();
+  await shown(page, 'invest-yen').fill(String(investYen));
+  await shown(page, 'out-units').fill(String(outUnits));
+};

@@ -2,7 +2,13 @@ import type { SignIn } from '@pachinko-ledger/core/schemas/api/account';
 
 import { queryClient } from '@/hooks/query-client';
 
-import { accountLoaded, SIGNED_OUT, updateAccount, useAccountState } from '@/state/account-state';
+import {
+  accountLoaded,
+  SIGNED_OUT,
+  updateAccount,
+  useAccountState,
+  type Account,
+} from '@/state/account-state';
 
 import {
   eraseCredentials,
@@ -30,20 +36,24 @@ export const currentCredentials = async (): Promise<Credentials | undefined> => 
   return known?.accountId === useAccountState.getState().user?.id ? known : undefined;
 };
 
+/** Nothing that one account fetched is shown to the next. */
+const switchAccount = (account: Account): Promise<void> => {
+  const remembered = updateAccount(account);
+
+  void queryClient.resetQueries({ predicate: ({ meta }) => !meta?.isForAnyone });
+  return remembered;
+};
+
 export const enterAccount = async ({ token, user }: SignIn): Promise<void> => {
   await writeCredentials({ accountId: user.id, token });
   known = { accountId: user.id, token };
-  queryClient.clear();
-  await updateAccount({ ...SIGNED_OUT, user });
+  await switchAccount({ ...SIGNED_OUT, user });
 };
 
 /** Leaves the ledger, and its unsent shares, as they are. */
 export const leaveAccount = async (): Promise<void> => {
   known = undefined;
-  const forgotten = updateAccount(SIGNED_OUT);
-
-  queryClient.clear();
-  await Promise.all([forgotten, eraseCredentials()]);
+  await Promise.all([switchAccount(SIGNED_OUT), eraseCredentials()]);
 };
 
 /** The server closes an account's sockets as it deletes it, which is no reason to ask for sign-in. */

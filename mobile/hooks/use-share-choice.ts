@@ -8,6 +8,7 @@ import {
   type JointChoice,
   type ShareChoice,
 } from '@pachinko-ledger/core/rules/share-choice';
+import { isOnServerOrDue } from '@pachinko-ledger/core/rules/share-status';
 import type { GroupDetail } from '@pachinko-ledger/core/schemas/api/groups';
 import type { Session } from '@pachinko-ledger/core/schemas/session';
 import { useState } from 'react';
@@ -28,7 +29,8 @@ export interface ShareEditor {
   chooseJoint: (joint: JointChoice | 'solo') => void;
   isDirty: boolean;
   hasTooFewParticipants: boolean;
-  fieldsFor: (present: Session) => Partial<Session>;
+  /** `isResumed`: it goes back to Count, and must not start out ticked when it is finished again. */
+  fieldsFor: (present: Session, isResumed: boolean) => Partial<Session>;
 }
 
 /** After a machine move the outing goes on, and so does its joint play. */
@@ -48,7 +50,7 @@ export const useShareChoice = (session: Session | undefined, isFirstSave: boolea
   const sharing = session?.sharing;
   const lock = sharing?.isWithdrawn
     ? 'withdrawn'
-    : sharing && sharing.accountId !== user?.id
+    : isOnServerOrDue(sharing) && sharing.accountId !== user?.id
       ? 'otherAccount'
       : undefined;
   const groups = session && !lock ? joined : [];
@@ -70,7 +72,12 @@ export const useShareChoice = (session: Session | undefined, isFirstSave: boolea
     hasTooFewParticipants:
       groups.length > 0 &&
       (joint?.participantIds?.length ?? Infinity) < SERVER_LIMITS.fewestParticipants,
-    fieldsFor: (present) =>
-      user && groups.length > 0 ? applyShareChoice(present, user.id, defaultIds, choice) : {},
+    fieldsFor: (present, isResumed) => {
+      if (!user || groups.length === 0 || present.sharing?.isWithdrawn) return {};
+      const fields = applyShareChoice(present, user.id, defaultIds, choice);
+      const noGroups = isResumed ? { accountId: user.id, groupIds: [] } : undefined;
+
+      return { ...fields, sharing: fields.sharing ?? noGroups };
+    },
   };
 };

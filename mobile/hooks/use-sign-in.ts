@@ -28,6 +28,7 @@ import { askApple, isAppleSignInAvailable } from '@/device/apple-sign-in';
 export const useSignInMethods = (): UseQueryResult<AuthMethods> =>
   useQuery({
     queryKey: ['sign-in-methods'],
+    meta: { isForAnyone: true },
     queryFn: async () => {
       const { isAppleOn, isNameOn } = await fetchAuthMethods();
 

@@ -3,12 +3,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { ApiFailure } from '@/lib/api-failure';
-
 import { createGroup } from '../../server/test/support/scenes';
 import { DAY_MS } from '../../server/test/support/test-server';
 import { recordsIn, serveScenes } from './testing/scene.mts';
-import type { TestPhone } from './testing/test-phone.mts';
+import { ApiFailure, type TestPhone } from './testing/test-phone.mts';
 
 const { server, scene, phoneOf } = serveScenes();
 

@@ -1,5 +1,6 @@
 import type { Session } from '../schemas/session';
 import type { Sharing } from '../schemas/sharing';
+import { isOnServerOrDue } from './share-status';
 
 /** A session's sharing once the player has ticked `groupIds`. */
 export const shareTo = (
@@ -52,5 +53,8 @@ export const applyShareChoice = (
   const sharing = shareTo(session.sharing, accountId, groupIds);
   const jointStart = groupId && participantIds ? { groupId, participantIds } : undefined;
 
-  return { jointPlayId: id, sharing: sharing && { ...sharing, jointStart } };
+  return {
+    jointPlayId: id,
+    sharing: isOnServerOrDue(sharing) ? { ...sharing, jointStart } : undefined,
+  };
 };

@@ -148,33 +148,32 @@ export const mergePulledSessions = (
   copies: OwnCopy[],
   deletedHere: ReadonlySet<string>
 ): { put: Session[]; remove: string[] } => {
-  if (copies.length === 0) return { put: [], remove: [] };
-
-  const sessions = new Map(ledger.sessions);
-  const touched = new Set<string>();
-  const write = (session: Session): void => {
-    sessions.set(session.id, session);
-    touched.add(session.id);
-  };
+  // Laid over the ledger, so that a page costs the same however many sessions there are.
+  const changed = new Map<string, Session | undefined>();
+  const find = (id = ''): Session | undefined =>
+    (changed.has(id) ? changed : ledger.sessions).get(id);
+  const write = (session: Session): void => void changed.set(session.id, session);
 
   for (const copy of copies) {
     if (ledger.removals.get(copy.id)?.accountId === accountId) continue;
-    const local = sessions.get(copy.id);
+    const local = find(copy.id);
     const merged = afterPull(local, copy, accountId, deletedHere.has(copy.id));
+    if (isSameData(merged, local)) continue;
 
-    if (merged && !isSameData(merged, local)) cutBrokenLinks(sessions, merged).forEach(write);
-    if (merged || !local) continue;
+    const [previous, next] = [find(local?.previousId), find(local?.nextId)];
 
-    const previous = sessions.get(local.previousId ?? '');
-    const next = sessions.get(local.nextId ?? '');
+    if (merged) {
+      const neighbours = [previous, next].flatMap((one) => (one ? [[one.id, one] as const] : []));
 
-    if (previous) write({ ...previous, nextId: undefined });
-    if (next) write({ ...next, previousId: undefined });
-    sessions.delete(local.id);
-    touched.add(local.id);
+      cutBrokenLinks(new Map(neighbours), merged).forEach(write);
+    } else {
+      if (previous) write({ ...previous, nextId: undefined });
+      if (next) write({ ...next, previousId: undefined });
+      changed.set(copy.id, undefined);
+    }
   }
   return {
-    put: [...touched].flatMap((id) => sessions.get(id) ?? []),
-    remove: [...touched].filter((id) => !sessions.has(id)),
+    put: [...changed.values()].filter((session) => session !== undefined),
+    remove: [...changed.keys()].filter((id) => !changed.get(id)),
   };
 };

@@ -1,20 +1,25 @@
 import type { LedgerChange } from '../schemas/ledger';
 import type { Session } from '../schemas/session';
-import type { ShareFailure } from '../schemas/sharing';
+import type { ShareFailure, Sharing } from '../schemas/sharing';
 
 /** The failure code of a share whose timed retries are used up. */
 export const UNREACHABLE = 'unreachable';
 
 export type ShareStatus = 'private' | 'queued' | 'sent' | 'failed';
 
+/** False where the server neither holds the session nor is to be told of it. */
+export const isOnServerOrDue = (sharing: Sharing | undefined): sharing is Sharing =>
+  sharing !== undefined &&
+  (sharing.groupIds.length > 0 || sharing.sentStamp !== undefined || sharing.hasNewGroups === true);
+
 export const isUnsent = ({ sharing, updatedAt }: Session): boolean =>
-  sharing !== undefined && !sharing.isWithdrawn && sharing.sentStamp !== updatedAt;
+  isOnServerOrDue(sharing) && sharing.sentStamp !== updatedAt;
 
 export const shareFailureOf = ({ sharing, updatedAt }: Session): ShareFailure | undefined =>
   sharing?.failure?.stamp === updatedAt ? sharing.failure : undefined;
 
 export const shareStatus = (session: Session): ShareStatus => {
-  if (!session.sharing || session.sharing.isWithdrawn || session.isInProgress) return 'private';
+  if (!isOnServerOrDue(session.sharing) || session.isInProgress) return 'private';
   if (shareFailureOf(session)) return 'failed';
   return isUnsent(session) ? 'queued' : 'sent';
 };

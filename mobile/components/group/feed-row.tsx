@@ -30,11 +30,10 @@ const FeedRow = ({ entry, onPress }: { entry: FeedEntry; onPress?: () => void })
 
   return (
     <ListRow
-      title={t('group.feed.entry', {
+      title={`${formats.shortDate(entry.date)} ${entry.machineName ?? ''}`.trim()}
+      subtitle={t('group.feed.entry', {
         editor: entry.editor?.displayName ?? t('group.feed.formerMember'),
-        date: formats.shortDate(entry.date),
       })}
-      subtitle={entry.machineName}
       onPress={onPress}
       testID="feed-row">
       {changed.map((name) => (

@@ -73,7 +73,7 @@ export const group = {
   feed: {
     title: 'Edits to your records',
     empty: 'Nobody else has edited your records.',
-    entry: '{{editor}} edited {{date}}',
+    entry: 'Edited by {{editor}}',
     formerMember: 'A former member',
     otherDetails: 'The amounts did not change.',
     investYen: 'Invested',

@@ -76,7 +76,7 @@ export const group: typeof english = {
   feed: {
     title: '自分の記録の編集履歴',
     empty: 'ほかの人に編集された記録はありません。',
-    entry: '{{editor}}が{{date}}の記録を編集',
+    entry: '{{editor}}が編集',
     formerMember: '退会したメンバー',
     otherDetails: '金額の変更はありません。',
     investYen: '投資',

@@ -32,12 +32,16 @@ const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>)
     );
   }
 
-  const saveThen = async (play: Play, leave: () => void): ReturnType<FormAction<Play>> => {
+  const saveThen = async (
+    play: Play,
+    leave: () => void,
+    isResumed = false
+  ): ReturnType<FormAction<Play>> => {
     if (shares.hasTooFewParticipants) return void showToast(t('group.joint.tooFew'), 'error');
 
     const isSaved = await save((present) => ({
       ...play,
-      ...shares.fieldsFor(present),
+      ...shares.fieldsFor(present, isResumed),
       // While a tap log runs, the counts are the counter's.
       ...(present.logId && { tally: present.tally }),
       ...(isFinishing && !present.logId && { isInProgress: undefined }),
@@ -59,8 +63,10 @@ const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>)
     );
 
   const handleCountAgain: FormAction<Play> = (play) =>
-    saveThen(play, () =>
-      navigation.popTo('Tabs', { screen: 'Count', params: { sessionId: opened.id } })
+    saveThen(
+      play,
+      () => navigation.popTo('Tabs', { screen: 'Count', params: { sessionId: opened.id } }),
+      true
     );
 
   const handleDelete: FormAction<void> = async () => {

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import AdBanner from '@/components/ad/ad-banner';
 import EnterGroupSheet from '@/components/group/enter-group-sheet';
 import SignedOutState from '@/components/group/signed-out-state';
 import { Button } from '@/components/ui/button';
@@ -99,6 +100,7 @@ const GroupsScreen = ({ navigation }: TabProps<'Groups'>): ReactElement => {
       ) : (
         <SignedOutState />
       )}
+      <AdBanner />
     </Screen>
   );
 };

@@ -13,6 +13,7 @@ import type { Session } from '@pachinko-ledger/core/schemas/session';
 import { sampleSession } from '@pachinko-ledger/core/testing/samples';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { createRequire } from 'node:module';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
 import { startSync, type Sync } from '@/sync/start-sync';
@@ -20,10 +21,11 @@ import type { SyncNotice } from '@/sync/sync-context';
 
 import { createRequester, type Call, type Requester } from '@/api/client';
 
-import { ApiFailure } from '@/lib/api-failure';
-
 import type { TestUser } from '../../../server/test/support/api-client';
 import type { TestServer } from '../../../server/test/support/test-server';
+
+// The app's files load as CommonJS here, and an import would give a second copy of the class.
+export const { ApiFailure } = createRequire(import.meta.url)('@/lib/api-failure');
 
 type Plan = (ledger: Ledger) => LedgerChange;
 
