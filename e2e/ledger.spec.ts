@@ -27,9 +27,11 @@ test('an empty ledger shows both charts and Add on the smallest phone', async ({
   expect(await countMarks(page, 'monthly-bars')).toBe(0);
 });
 
-test('each save reaches the total, the list and both charts', async ({ page }) => {
+test('check 1: 600 medals for ¥10,000 at par is +¥2,000, one point in each chart', async ({
+  page,
+}) => {
   await openApp(page);
-  await logSession(page, { investYen: 10_000, outUnits: 600 });
+  await logSession(page, { investYen: 10_000, outUnits: 600, store: '有楽町UNO' });
 
   await expect(shown(page, 'ledger-total')).toHaveText('+¥2,000');
   expect(await countMarks(page, 'cumulative-dots')).toBe(1);
@@ -100,7 +102,12 @@ test('a long ledger scrolls to its end with few rows drawn, and stays there', as
   }).toPass({ intervals: [50], timeout: 60_000 });
   expect(await shown(page, 'session-row').count()).toBeLessThan(100);
 
-  await page.getByText('最初の店').tap();
+  // Opens the row while the list still moves, so that its last scroll event comes once covered.
+  await page.getByText('最初の店').evaluate(async (row: HTMLElement) => {
+    row.closest('[data-testid=session-list]')!.scrollTop -= 5;
+    await new Promise(requestAnimationFrame);
+    row.click();
+  });
   await shown(page, 'invest-yen').fill('7000');
   await saveEditor(page);
   await expect(shown(page, 'session-row').filter({ hasText: '最初の店' })).toContainText('-¥7,000');
