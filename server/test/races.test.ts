@@ -79,6 +79,7 @@ test('a puller misses nothing while the author and an editor write at once', asy
   await pull();
 
   assert.deepEqual([...seen.values()], Array(64).fill(1));
+  assert.equal(position, 128, 'each write takes a position of its own');
 });
 
 test('of simultaneous edits the latest stands, in the record and in the calendar', async () => {
