@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
+import { expectAccessible } from './support/accessibility';
 import { shown } from './support/app';
 import {
   centreOf,
@@ -221,8 +221,7 @@ test('a keyboard counts, and the screen passes the accessibility rules', async (
     await page.keyboard.press(name);
   await expect(key(page)).toHaveAttribute('aria-valuenow', '2');
 
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations).toEqual([]);
+  await expectAccessible(page);
 });
 
 test('every control fits the smallest phone, at a size for a thumb', async ({ page }) => {

@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { balanceYen } from '@pachinko-ledger/core/rules/balance';
 import { FILE_LIMITS } from '@pachinko-ledger/core/rules/file-refusal';
 import { csvOf } from '@pachinko-ledger/core/testing/import-samples';
@@ -6,6 +5,7 @@ import { sampleSessions } from '@pachinko-ledger/core/testing/samples';
 import { expect, test, type Page } from '@playwright/test';
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 
+import { expectAccessible } from './support/accessibility';
 import { logSession, openApp, shown } from './support/app';
 import { chooseFile, download, importCsv } from './support/files';
 
@@ -106,9 +106,7 @@ test('unknown headers are mapped, and a disagreeing row waits for a decision', a
   await expect(shown(page, 'import-disagreement')).toContainText('Line 3');
   await shown(page, 'import-decision-balance').tap();
   await expect(shown(page, 'import-total')).toHaveText('+¥3,500');
-  expect(
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations
-  ).toEqual([]);
+  await expectAccessible(page);
 
   await shown(page, 'import-confirm').tap();
   await shown(page, 'import-open-ledger').tap();

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
+import { expectAccessible } from './support/accessibility';
 import { openApp, pick, saveEditor, shown } from './support/app';
 
 const MACHINE = 'マイジャグラーV';
@@ -90,9 +90,7 @@ test('bad input gets a message at its field, and typed text is not dropped unask
   await expect(errors).toHaveText(['Fill this in.', 'Choose at least one state.']);
   await shown(page, 'setup-name').fill('🍒'.repeat(17));
   await expect(errors.first()).toHaveText('The limit is 16 characters.');
-  expect(
-    (await new AxeBuilder({ page }).include('[data-testid=sheet]').analyze()).violations
-  ).toEqual([]);
+  await expectAccessible(page);
 
   await page.getByTestId('sheet').getByTestId('leave-screen').tap();
   await shown(page, 'answer-cancel').tap();

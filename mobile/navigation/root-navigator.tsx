@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { laterScreen } from '@/navigation/later-screen';
 import { STACK_PATHS, TAB_PATHS, type PushedRoute, type StackRoutes } from '@/navigation/routes';
+import { sceneLayout, STACK_OPTIONS } from '@/navigation/scene';
 import TabNavigator from '@/navigation/tab-navigator';
 
 import { PALETTES, type Palette } from '@/lib/theme';
@@ -55,7 +56,7 @@ const RootNavigator = (): ReactElement => {
       linking={LINKING}
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={sceneLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {PUSHED_SCREENS}
       </Stack.Navigator>

@@ -11,6 +11,7 @@ import { useLedgerState } from '@/hooks/use-ledger';
 
 import { laterScreen } from '@/navigation/later-screen';
 import type { TabRoutes } from '@/navigation/routes';
+import { sceneLayout } from '@/navigation/scene';
 
 import { usePalette } from '@/lib/use-palette';
 
@@ -49,6 +50,7 @@ const TabNavigator = (): ReactElement => {
     <Tabs.Navigator
       initialRouteName={initialTab}
       backBehavior="firstRoute"
+      screenLayout={sceneLayout}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette['muted-foreground'],

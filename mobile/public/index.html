@@ -22,6 +22,10 @@
         display: flex;
         flex: 1;
       }
+      /* See navigation/scene.tsx. */
+      [aria-hidden='true'] .scene {
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

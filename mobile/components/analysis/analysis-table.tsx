@@ -14,7 +14,6 @@ import { FlatList } from 'react-native';
 
 import { labelRow } from '@/components/analysis/row-label';
 import TableRow from '@/components/analysis/table-row';
-import { KEEP_LIST_PLACE } from '@/components/ledger/keep-list-place';
 import { Text } from '@/components/ui/text';
 
 import { useDisplayUnit } from '@/hooks/use-display-unit';
@@ -49,7 +48,6 @@ const AnalysisTable = ({ timeline, axis, order, onOpen }: AnalysisTableProps): R
       key={axis}
       data={sorted}
       keyExtractor={rowId}
-      {...KEEP_LIST_PLACE}
       initialNumToRender={12}
       windowSize={5}
       renderItem={({ item }) => (

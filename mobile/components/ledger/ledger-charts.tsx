@@ -46,10 +46,8 @@ const LedgerCharts = ({
     today,
   };
 
-  // On the web a covered screen measures zero.
-  const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (layout.width > 0) setWidth(layout.width);
-  };
+  const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void =>
+    setWidth(nativeEvent.layout.width);
 
   return (
     <View onLayout={handleLayout} className="gap-1.5 px-4 pb-1">

@@ -8,7 +8,6 @@ import type { DisplayUnit } from '@pachinko-ledger/core/schemas/preferences';
 import { useCallback, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { FlatList } from 'react-native';
 
-import { KEEP_LIST_PLACE } from '@/components/ledger/keep-list-place';
 import TimelineLine from '@/components/ledger/timeline-line';
 
 import { useOpenSession } from '@/hooks/use-open-session';
@@ -44,7 +43,6 @@ const TimelineList = ({ timeline, unit, header, empty, ref }: TimelineListProps)
       data={entries}
       keyExtractor={entryKey}
       renderItem={renderItem}
-      {...KEEP_LIST_PLACE}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       initialNumToRender={9}
