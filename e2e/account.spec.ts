@@ -118,3 +118,24 @@ test('a new phone recovers shared sessions, and deleting the account keeps each 
   await expect(shown(page, 'share-sent')).toBeHidden();
   expect(await aki.api.outcome('GET /me')).toBe('unauthorized');
 });
+
+test('two tabs of one browser share a session once, and both show a friend’s edit', async ({
+  player,
+}) => {
+  const [aki, ben] = [await player('Aki'), await player('Ben')];
+
+  await formGroup('朝一組', aki, ben);
+  const otherTab = await aki.page.context().newPage();
+  await otherTab.goto('/ledger');
+  await openNewSession(aki.page, 10_000, 600);
+  await saveEditor(aki.page);
+  await openGroup(ben.page, '朝一組');
+  await shown(ben.page, 'group-record').tap();
+  await shown(ben.page, 'out-units').fill('700');
+  await saveEditor(ben.page);
+
+  for (const page of [aki.page, otherTab]) {
+    await expect(shown(page, 'ledger-total')).toHaveText('+¥4,000');
+    await expect(shown(page, 'share-sent')).toHaveCount(1);
+  }
+});

@@ -35,18 +35,29 @@ export const isQueued = (
   !session.isInProgress &&
   (shareFailureOf(session)?.code ?? UNREACHABLE) === UNREACHABLE;
 
+const unsettled = new WeakMap<Ledger['sessions'], Session[]>();
+
+/** The only step that reads every session, so it runs once for each version of the ledger. */
+const unsettledIn = (sessions: Ledger['sessions']): Session[] => {
+  const found = unsettled.get(sessions) ?? [];
+
+  if (!unsettled.has(sessions)) {
+    sessions.forEach((session) => {
+      if (session.sharing && session.sharing.sentStamp !== session.updatedAt) found.push(session);
+    });
+    unsettled.set(sessions, found);
+  }
+  return found;
+};
+
 export const shareQueue = (ledger: Ledger, accountId: string): ShareQueue => {
   const stamps = cursorOf(ledger, accountId).storeStamps ?? {};
   const cursors = [...ledger.cursors.values()];
   const isOurs = ({ id }: Store): boolean =>
     id in stamps || !cursors.some(({ storeStamps }) => storeStamps && id in storeStamps);
-  const sessions: SharedSession[] = [];
 
-  ledger.sessions.forEach((session) => {
-    if (isQueued(session, accountId)) sessions.push(session);
-  });
   return {
-    sessions,
+    sessions: unsettledIn(ledger.sessions).filter((session) => isQueued(session, accountId)),
     removedSessionIds: [...ledger.removals.values()]
       .filter((removal) => removal.accountId === accountId)
       .map(({ id }) => id),
