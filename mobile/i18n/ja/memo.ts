@@ -29,7 +29,7 @@ export const memo: typeof english = {
   },
   importTitle: 'メモを取り込む',
   add: '追加する',
-  addHint: '追加なら今のボタンは残ります。過去のカウントは変わりません。',
+  addHint: '追加しても、今のボタンと過去のカウントは残ります。',
   noRoom:
     '上限（ボタン{{buttons}}個、状態{{states}}個、メモ項目{{memoFields}}個）を超えるため追加できません。今の項目を減らすか、置き換えてください。',
   replaceTitle: 'このメモの内容に置き換えますか？',
