@@ -2,7 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 
 // Expo compiles this file, but not the TypeScript that it imports.
-const { PALETTES }: typeof import('./lib/theme') = requireTypeScript('./lib/theme.ts', __filename);
+const { DISPLAY_FONT, PALETTES }: typeof import('./lib/theme') = requireTypeScript(
+  './lib/theme.ts',
+  __filename
+);
 
 // Settings for signing under your own team: see docs/iphone.md.
 const bundleId = process.env.APP_BUNDLE_ID || 'app.pachinkoledger';
@@ -31,6 +34,15 @@ const config: ExpoConfig = {
       NSSupportsLiveActivities: true,
       RCTAsyncStorageExcludeFromBackup: false,
     },
+    // `TapLog.swift` reads the dates of its own files, for which the App Store wants a reason.
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
+          NSPrivacyAccessedAPITypeReasons: ['C617.1'],
+        },
+      ],
+    },
   },
   android: {
     package: bundleId.replaceAll('-', '_'),
@@ -43,6 +55,7 @@ const config: ExpoConfig = {
   experiments: { inlineModules: { watchedDirectories: ['native'] } },
   plugins: [
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-font', { fonts: [`./assets/fonts/${DISPLAY_FONT}.ttf`] }],
     ['expo-localization', { supportedLocales: ['ja', 'en'] }],
     // Its own Android backup rules would leave the ledger out.
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -8,6 +8,8 @@ import path from 'node:path';
 import { parse as parseProject } from '@bacons/xcode/json';
 import plist from '@expo/plist';
 
+import { DISPLAY_FONT } from '@/lib/theme';
+
 const SOURCE = path.join(__dirname, '..');
 const COPIED = ['app.config.ts', 'package.json', 'assets', 'lib', 'native', 'plugins', 'targets'];
 const APP_GROUPS = 'com.apple.security.application-groups';
@@ -145,3 +147,29 @@ test('the ledger is in device backups, and has room on Android', () => {
   expect(manifest).not.toContain('fullBackupContent');
   expect(read('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=1024$/m);
 });
+
+test('the display font is built into both apps, under the name that the styles use', () => {
+  const file = `${DISPLAY_FONT}.ttf`;
+  const resources = resolve(target('PachinkoLedger').buildPhases)
+    .filter((phase) => phase.isa === 'PBXResourcesBuildPhase')
+    .flatMap((phase) => resolve(phase.files).map(({ fileRef }) => objects[fileRef].path));
+
+  expect(resources).toContain(`../assets/fonts/${file}`);
+  expect(readPlist('ios/PachinkoLedger/Info.plist').UIAppFonts).toEqual([file]);
+  // Android goes by the file's name, and iOS by the PostScript name that is inside it in UTF-16.
+  expect(
+    fs
+      .readFileSync(path.join(app, 'android/app/src/main/assets/fonts', file))
+      .includes(Buffer.from(DISPLAY_FONT, 'utf16le').swap16())
+  ).toBe(true);
+});
+
+test.each(['ios/PachinkoLedger', 'targets/counter'])(
+  "%s gives the reason for reading the tap logs' dates",
+  (folder) => {
+    expect(readPlist(`${folder}/PrivacyInfo.xcprivacy`).NSPrivacyAccessedAPITypes).toContainEqual({
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
+      NSPrivacyAccessedAPITypeReasons: ['C617.1'],
+    });
+  }
+);
