@@ -29,8 +29,11 @@ export const useOpenLog = (
 
   // Coming to the front replays the log, which brings in the taps made on the lock screen.
   useLayoutEffect(() => {
+    // Followed before it is read, so that no tap falls between the two.
+    const unfollow = isInFront ? followLog() : undefined;
+
     if (logId && !isFinishing.current) openLog(id, logId);
-    return isInFront ? followLog() : undefined;
+    return unfollow;
   }, [id, logId, isInFront, attempt]);
 
   useEffect(() => {

@@ -11,6 +11,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { native, resetNative } from '@/testing/fake-counter-module';
 import { renderApp } from '@/testing/render-app';
 
+import { navigationRef } from '@/navigation/root-navigator';
+
 import KeyFace from '@/components/counter/key-face';
 
 import { startCounterUpkeep } from '@/sync/counter-upkeep';
@@ -63,12 +65,15 @@ const layOut = () =>
     if (grid) fireEvent(grid, 'layout', { nativeEvent: { layout: { width: 358, height: 480 } } });
   });
 
+let stopUpkeep: (() => void) | undefined;
+afterEach(() => stopUpkeep?.());
+
 const launch = async (language: 'en' | 'ja' = 'en') => {
   await renderApp({
     sessions: [session],
     preferences: [{ id: 'player', unit: 'yen', theme: 'light', welcome: 'done', language }],
   });
-  await act(async () => startCounterUpkeep());
+  await act(async () => void (stopUpkeep = startCounterUpkeep()));
   await layOut();
 };
 
@@ -277,4 +282,43 @@ test('Finish folds in taps that the screen has not seen, and ends the card', asy
   expect(saved().logId).toBeUndefined();
   expect(saved().endTime).toMatch(/^\d\d:\d\d$/);
   expect(native.card).toBeUndefined();
+});
+
+test('a card ends with its log while the phone is locked, and the next log brings a new one', async () => {
+  await launch();
+  await gesture('tap', GRAPE, 2);
+  await moveAppTo('background');
+  await act(() => commitLedger(() => ({ put: { sessions: [{ ...saved(), logId: undefined }] } })));
+  expect(native.card).toBeUndefined();
+
+  await moveAppTo('active');
+  expect(saved().logId).not.toBe(logId);
+  expect(native.card?.logId).toBe(saved().logId);
+  expect(counts()[0]).toBe(2);
+});
+
+test('a card from an earlier run ends with its log, although Count was never opened', async () => {
+  const later = [1, 2].map((n) => sampleSession({ id: sampleId(50 + n), date: `2026-06-0${n}` }));
+  native.card = { logId };
+  await renderApp({ sessions: [{ ...session, date: '2026-05-01' }, ...later] });
+  await act(async () => void (stopUpkeep = startCounterUpkeep()));
+  expect(native.card).toEqual({ logId });
+
+  await act(() => commitLedger(() => ({ put: { sessions: [{ ...saved(), logId: undefined }] } })));
+  expect(native.card).toBeUndefined();
+});
+
+test('the screen stays lit when another session takes the place of the counted one', async () => {
+  const held = new Set<string | undefined>();
+  const other = sampleSession({ id: sampleId(50) });
+  jest.mocked(activateKeepAwakeAsync).mockImplementation(async (tag) => void held.add(tag));
+  jest.mocked(deactivateKeepAwake).mockImplementation(async (tag) => void held.delete(tag));
+  await launch();
+
+  await act(() => commitLedger(() => ({ put: { sessions: [other] } })));
+  await act(async () =>
+    navigationRef.navigate('Tabs', { screen: 'Count', params: { sessionId: other.id } })
+  );
+  expect(useCounterState.getState().sessionId).toBe(other.id);
+  expect(held.size).toBe(1);
 });
