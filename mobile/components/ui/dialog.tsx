@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
+import { FormScroll } from '@/components/ui/form-scroll';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 
@@ -14,12 +15,12 @@ interface DialogProps {
 export const Dialog = ({ title, onClose, children }: DialogProps): ReactElement => (
   <Overlay place="centre" onClose={onClose}>
     <View className="shrink rounded-xl border border-border bg-background" testID="dialog">
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
+      <FormScroll contentContainerClassName="gap-3 p-5">
         <Text role="heading" variant="heading">
           {title}
         </Text>
         {children}
-      </ScrollView>
+      </FormScroll>
     </View>
   </Overlay>
 );

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OverlayContext, useOverlayTurn } from '@/components/ui/overlay-context';
 import { ToastHost } from '@/components/ui/toast-host';
 
 import { cn } from '@/lib/utils';
@@ -19,21 +20,38 @@ interface OverlayProps {
 export const Overlay = ({ place, onClose, children }: OverlayProps): ReactElement => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { id, isDue, onShow } = useOverlayTurn();
+  const screenLeave = useRef<() => void>(undefined);
+
+  const context = useMemo(() => ({ id, screenLeave }), [id]);
+
+  // Android's back button does what a screen's own button does, which may be to ask first.
+  const handleBack = (): void => (screenLeave.current ?? onClose)();
+  // A tap beside a form is how a keyboard is put away, and must not throw away what was typed.
+  const handleBackdrop = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isDue}
+      onShow={onShow}
+      onRequestClose={handleBack}>
       <KeyboardAvoidingView behavior="padding" enabled={place !== 'full'} style={{ flex: 1 }}>
         <View
+          // Events bubble out of a modal, and the form beneath would take the field for its own.
+          onFocus={(event) => event.stopPropagation()}
           className="flex-1 items-center"
           style={{ paddingTop: place === 'full' ? 0 : insets.top }}>
           <Pressable
             role="button"
             aria-label={t('common.close')}
-            onPress={onClose}
+            onPress={handleBackdrop}
             className="absolute inset-0 bg-black/50"
           />
           <View pointerEvents="box-none" className={cn('w-full max-w-phone flex-1', PLACES[place])}>
-            {children}
+            <OverlayContext value={context}>{children}</OverlayContext>
             <ToastHost />
           </View>
         </View>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { use, useImperativeHandle, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header, type HeaderProps } from '@/components/ui/header';
+import { OverlayContext } from '@/components/ui/overlay-context';
 
 interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -15,6 +16,7 @@ interface ScreenProps extends HeaderProps {
 export const Screen = ({ children, footer, onLeave, ...header }: ScreenProps): ReactElement => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  useImperativeHandle(use(OverlayContext).screenLeave, () => onLeave, [onLeave]);
 
   // On a tab, the tab bar already covers the home bar.
   const padding = { paddingTop: insets.top, paddingBottom: header.leave ? insets.bottom : 0 };

@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/ui/field';
@@ -43,6 +44,8 @@ export const TextField = ({
       <TextInput
         aria-label={label ?? input.placeholder}
         inputMode={isFigure ? 'numeric' : undefined}
+        // iOS's number pads have no return key. This puts one above them, and above no other keyboard.
+        inputAccessoryViewButtonLabel={useTranslation().t('common.done')}
         autoComplete="off"
         maxFontSizeMultiplier={1.6}
         placeholderTextColor={usePalette()['muted-foreground']}
