@@ -18,7 +18,7 @@ import { useLedgerState } from '@/hooks/use-ledger';
 
 export interface ShareEditor {
   /** Why the destinations of a shared session cannot be changed. */
-  lock?: 'otherAccount' | 'withdrawn';
+  lock?: 'otherAccount';
   /** Empty when there is nothing to choose. */
   groups: GroupDetail[];
   tickedIds: string[];
@@ -48,11 +48,8 @@ export const useShareChoice = (session: Session | undefined, isFirstSave: boolea
   const [choice, setChoice] = useState(first);
 
   const sharing = session?.sharing;
-  const lock = sharing?.isWithdrawn
-    ? 'withdrawn'
-    : isOnServerOrDue(sharing) && sharing.accountId !== user?.id
-      ? 'otherAccount'
-      : undefined;
+  const lock =
+    isOnServerOrDue(sharing) && sharing.accountId !== user?.id ? 'otherAccount' : undefined;
   const groups = session && !lock ? joined : [];
   const writableIds = groups.filter((group) => groupRights(group).can('share')).map(({ id }) => id);
   const defaultIds = isFirstSave ? writableIds : [];
@@ -73,7 +70,7 @@ export const useShareChoice = (session: Session | undefined, isFirstSave: boolea
       groups.length > 0 &&
       (joint?.participantIds?.length ?? Infinity) < SERVER_LIMITS.fewestParticipants,
     fieldsFor: (present, isResumed) => {
-      if (!user || groups.length === 0 || present.sharing?.isWithdrawn) return {};
+      if (!user || groups.length === 0) return {};
       const fields = applyShareChoice(present, user.id, defaultIds, choice);
       const noGroups = isResumed ? { accountId: user.id, groupIds: [] } : undefined;
 

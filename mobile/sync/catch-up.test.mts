@@ -1,8 +1,10 @@
+import { applyShareChoice } from '@pachinko-ledger/core/rules/share-choice';
+import { sampleSession } from '@pachinko-ledger/core/testing/samples';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { share, storeBody } from '../../server/test/support/scenes';
+import { DAY, share, storeBody } from '../../server/test/support/scenes';
 import { serveScenes } from './testing/scene.mts';
 import { until, type TestPhone } from './testing/test-phone.mts';
 
@@ -12,6 +14,20 @@ const putStore = (phone: TestPhone, id: string, fields: object) =>
   phone.commit(() => ({
     put: { stores: [{ ...storeBody({ updatedAt: phone.now() }), id, isPrivate: true, ...fields }] },
   }));
+
+/** As a CSV import leaves it: private, and stamped when it was read. */
+const importRow = (phone: TestPhone, id: string, investYen: number) => {
+  const stamps = { createdAt: phone.now(), updatedAt: phone.now() };
+  const sessions = [sampleSession({ id, date: DAY, investYen, isOutsideStored: true, ...stamps })];
+
+  return phone.commit(() => ({ put: { sessions } }));
+};
+
+/** As the editor saves it. */
+const saveWithTicks = async (phone: TestPhone, id: string, ticks: Record<string, boolean>) => {
+  await phone.edit(id, applyShareChoice(phone.session(id)!, phone.user.id, [], { ticks }));
+  await phone.wake();
+};
 
 test('a friend’s edit arrives over the socket, and after a restart of the server', async () => {
   const { phone, groupId, friendEdits } = await scene({ hasSocket: true });
@@ -127,6 +143,76 @@ test('a restore keeps the deleted session that it brings back, and pulls what ca
   await phone.pass(50);
   assert.deepEqual([deleted, edited, added].map(phone.status), ['private', 'sent', 'sent']);
   assert.equal(phone.session(edited)!.investYen, 1000);
+});
+
+test('a restored session can be shared again, and returns to the other phone', async () => {
+  const { phone, author, groupId, seen } = await scene();
+  const id = await phone.add([groupId], { investYen: 1000 });
+
+  await phone.wake();
+  const [backup, other] = [phone.ledger, await phoneOf(author)];
+  await phone.remove(id);
+  await phone.wake();
+  await other.wake();
+  phone.replaceLedger(backup);
+  await phone.wake();
+  await saveWithTicks(phone, id, {});
+  assert.deepEqual([await seen(), other.session(id)], [[], undefined]);
+
+  await saveWithTicks(phone, id, { [groupId]: true });
+  await other.wake();
+  assert.deepEqual([phone.status(id), other.status(id), phone.notices], ['sent', 'sent', []]);
+  assert.equal((await seen())[0].play.investYen, 1000);
+
+  phone.replaceLedger(backup);
+  await phone.wake();
+  assert.deepEqual([phone.ledger.sessions.size, phone.status(id)], [1, 'sent']);
+});
+
+test('a row that is deleted and imported again is shared on the second tick, after a notice', async () => {
+  const { phone, groupId, seen } = await scene();
+  const id = await phone.add([groupId]);
+
+  await phone.wake();
+  await phone.remove(id);
+  await phone.wake();
+  await phone.wake();
+  await importRow(phone, id, 1000);
+  await saveWithTicks(phone, id, { [groupId]: true });
+  assert.deepEqual([phone.status(id), phone.notices], ['private', [{ kind: 'withdrawn' }]]);
+
+  await saveWithTicks(phone, id, { [groupId]: true });
+  assert.equal((await seen())[0].play.investYen, 1000);
+});
+
+test('two players who import one file both share its rows, and delete only their own', async () => {
+  const { phone, friend, groupId, seen } = await scene();
+  const [friends, id] = [await phoneOf(friend), randomUUID()];
+
+  for (const each of [phone, friends]) {
+    await importRow(each, id, 1000);
+    await saveWithTicks(each, id, { [groupId]: true });
+    assert.deepEqual([[...each.ledger.sessions.keys()], each.status(id)], [[id], 'sent']);
+  }
+  await phone.remove(id);
+  await phone.wake();
+  await friends.wake();
+  assert.deepEqual([(await seen()).map(({ ownId }) => ownId), friends.status(id)], [[id], 'sent']);
+});
+
+test('an old export, imported before signing in, does not undo the edits made since', async () => {
+  const { phone, author, groupId, friendEdits, seen } = await scene();
+  const id = await phone.add([groupId], { investYen: 1000 });
+
+  await phone.wake();
+  await friendEdits(id, { investYen: 2000 });
+  server.clock.advance(1000);
+  const fresh = await phoneOf(author, { isOnline: false });
+  await importRow(fresh, id, 1000);
+  fresh.isOnline = true;
+  await fresh.wake();
+
+  assert.deepEqual([fresh.session(id)!.investYen, (await seen())[0].play.investYen], [2000, 2000]);
 });
 
 test('a page that was on its way during a restore does not move the restored cursor', async () => {

@@ -207,7 +207,7 @@ for (const seed of SEEDS) {
       }
       for (const phone of ownPhones) {
         const sharedHere = [...phone.ledger.sessions.values()].filter(
-          ({ sharing }) => sharing && !sharing.isWithdrawn
+          ({ sharing }) => sharing && !sharing.afterDeletion
         );
         const byId = (a, b) => a.id.localeCompare(b.id);
 

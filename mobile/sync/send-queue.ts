@@ -59,8 +59,9 @@ const sendSession = async (context: SyncContext, id: string): Promise<void> => {
     return change;
   });
   if (!isTaken) return;
-  if (copy.state === 'deleted') onNotice({ kind: 'withdrawn' });
-  else if (isStale && !agreesWith(session, copy)) onNotice({ kind: 'conflict' });
+  if (copy.state === 'deleted') {
+    if (copy.deletion !== session.sharing.afterDeletion) onNotice({ kind: 'withdrawn' });
+  } else if (isStale && !agreesWith(session, copy)) onNotice({ kind: 'conflict' });
   else if (refusal) onNotice({ kind: 'refused', code: refusal });
 };
 
@@ -69,10 +70,8 @@ const sendSessionRemoval = async (context: SyncContext, id: string): Promise<voi
   if (!ledger.read().removals.has(id)) return;
 
   await deletions.add([id]);
-  // The only refusal that settles it: any other leaves the session in its groups.
-  await deleteShare(request, id).catch((error: ApiFailure) => {
-    if (error.code !== 'not_author') throw error;
-  });
+  // A refusal leaves the session in its groups, so it is tried again like any other failure.
+  await deleteShare(request, id);
   await ledger.commit(() => ({ remove: { removals: [id] } }));
 };
 

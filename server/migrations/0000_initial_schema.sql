@@ -101,6 +101,7 @@ CREATE TABLE "private_stores" (
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"author_id" uuid NOT NULL,
+	"own_id" uuid NOT NULL,
 	"play" jsonb,
 	"is_deleted" boolean NOT NULL,
 	"joint_play_id" uuid,
@@ -179,6 +180,7 @@ CREATE INDEX "feed_entries_author_idx" ON "feed_entries" USING btree ("author_id
 CREATE INDEX "feed_entries_session_idx" ON "feed_entries" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "feed_entries_editor_idx" ON "feed_entries" USING btree ("editor_id");--> statement-breakpoint
 CREATE INDEX "private_stores_position_idx" ON "private_stores" USING btree ("owner_id","position");--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_own_id_idx" ON "sessions" USING btree ("author_id","own_id");--> statement-breakpoint
 CREATE INDEX "sessions_author_idx" ON "sessions" USING btree ("author_id","position");--> statement-breakpoint
 CREATE INDEX "sessions_joint_play_idx" ON "sessions" USING btree ("joint_play_id") WHERE "sessions"."joint_play_id" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_editor_idx" ON "sessions" USING btree ("last_editor_id") WHERE "sessions"."last_editor_id" is not null;--> statement-breakpoint

@@ -125,7 +125,7 @@ test('shares that race a removal, a deletion or the account’s end leave nothin
   }
 });
 
-test('two accounts that send one new id get one author', async () => {
+test('two accounts that send one new id get a session each', async () => {
   const { owner, member, groupId } = await createPair(server);
 
   for (let round = 0; round < 5; round += 1) {
@@ -133,6 +133,7 @@ test('two accounts that send one new id get one author', async () => {
     const outcomes = await Promise.all(
       [owner, member].map((user) => user.outcome(call, shareBody([groupId])))
     );
-    assert.deepEqual(countOf(outcomes), { ok: 1, not_author: 1 });
+    assert.deepEqual(countOf(outcomes), { ok: 2 });
   }
+  for (const { sessionCount } of await cellsOf(owner, groupId)) assert.equal(sessionCount, 5);
 });

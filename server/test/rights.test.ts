@@ -143,12 +143,13 @@ const ROWS: Row[] = [
     expected: editors,
     body: () => ({ play: play({ note: randomUUID() }), updatedAt: 8e15 }),
   },
+  // The id names a session of the caller's own: the sharing tests show that the author's is untouched.
   {
     route: 'PUT /sessions/{id}/share',
-    expected: signedIn('not_author'),
+    expected: signedIn(),
     body: ({ groupId }) => shareBody([groupId], { updatedAt: 8e15 }),
   },
-  { route: 'DELETE /sessions/{id}', expected: signedIn('not_author') },
+  { route: 'DELETE /sessions/{id}', expected: signedIn() },
   { route: 'GET /joint-plays', expected: signedIn(), query: `date=${DAY}` },
   { route: 'GET /joint-plays/{id}', expected: inGroup(anyone, 'joint_play_not_found') },
   {

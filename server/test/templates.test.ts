@@ -58,6 +58,20 @@ test('a memo with any other field, or past a limit, is refused', async () => {
   }
 });
 
+test('a memo that gives odds, settings or advice is refused, and the published one stays', async () => {
+  const { publisher, memo, listFor } = await publish();
+
+  for (const fields of [
+    { buttons: [{ name: 'ぶどう １／５．６６', stateIndexes: [0] }] },
+    { states: ['通常', '設定6'] },
+    { memoFields: [{ label: '期待値', type: 'number' }] },
+  ]) {
+    const outcome = await publisher.outcome('POST /templates', { ...memo, ...fields });
+    assert.equal(outcome, 'not_record_only', JSON.stringify(fields));
+  }
+  assert.deepEqual((await listFor(server.signedOut))[0].buttons, memo.buttons);
+});
+
 test('each other account’s download counts once, and the most downloaded come first', async () => {
   const { publisher, memo, id, listFor } = await publish();
   server.clock.advance(1);

@@ -53,8 +53,6 @@ export const applyShareChoice = (
   const sharing = shareTo(session.sharing, accountId, groupIds);
   const jointStart = groupId && participantIds ? { groupId, participantIds } : undefined;
 
-  return {
-    jointPlayId: id,
-    sharing: isOnServerOrDue(sharing) ? { ...sharing, jointStart } : undefined,
-  };
+  if (isOnServerOrDue(sharing)) return { jointPlayId: id, sharing: { ...sharing, jointStart } };
+  return { jointPlayId: id, sharing: session.sharing?.afterDeletion ? session.sharing : undefined };
 };

@@ -5,7 +5,7 @@ import type { Play, Session } from '../schemas/session';
 import type { ShareFailure, Sharing } from '../schemas/sharing';
 import { cutBrokenLinks } from './session-links';
 import { isQueued, playOf, type SharedSession } from './share-queue';
-import { isUnsent, shareFailureOf } from './share-status';
+import { isOnServerOrDue, isUnsent, shareFailureOf } from './share-status';
 
 /** What the server did not take of a session that it otherwise holds. */
 type Leftover = Pick<Sharing, 'jointStart'> & { failure?: Omit<ShareFailure, 'stamp'> };
@@ -69,14 +69,17 @@ const withShared = (
   sharing: sentSharing(accountId, copy.updatedAt, copy.groupIds, leftover),
 });
 
+const withdrawn = (local: Session, accountId: string, afterDeletion: number): Session => ({
+  ...local,
+  sharing: { accountId, groupIds: [], afterDeletion },
+});
+
 /** Losing a share never deletes the session. */
 const withCopy = (local: SharedSession, copy: OwnCopy, leftover: Leftover): Session => {
   const { accountId } = local.sharing;
 
   if (copy.state === 'shared') return withShared(local, copy, accountId, leftover);
-  if (copy.state === 'deleted') {
-    return { ...local, sharing: { accountId, groupIds: [], isWithdrawn: true } };
-  }
+  if (copy.state === 'deleted') return withdrawn(local, accountId, copy.deletion);
   const { updatedAt } = copy;
 
   return { ...local, updatedAt, sharing: sentSharing(accountId, updatedAt, [], leftover) };
@@ -104,6 +107,31 @@ export const acknowledgeShare = (
   return { put: { sessions: cutBrokenLinks(ledger.sessions, session) } };
 };
 
+/** An import is stamped when it is read, though the file may be older than every edit since. */
+const isUneditedImport = ({ isOutsideStored, createdAt, updatedAt }: Session): boolean =>
+  isOutsideStored === true && createdAt === updatedAt;
+
+/** For a session that this phone holds as private, or not at all. */
+const afterPullOfUnknown = (
+  local: Session | undefined,
+  copy: OwnCopy,
+  accountId: string
+): Session | undefined => {
+  if (copy.state === 'unshared') return local;
+  if (copy.state === 'deleted') return local && withdrawn(local, accountId, copy.deletion);
+  if (!local || local.updatedAt <= copy.updatedAt || isUneditedImport(local)) {
+    return withShared(local, copy, accountId, {});
+  }
+
+  // Edited while this phone did not know that it is shared. A CSV holds no counts.
+  return {
+    ...local,
+    tally: local.tally ?? copy.play.tally,
+    jointPlayId: copy.jointPlayId,
+    sharing: { accountId, groupIds: copy.groupIds },
+  };
+};
+
 /** The session as a pulled copy leaves it: `local` itself for no change, undefined for none. */
 const afterPull = (
   local: Session | undefined,
@@ -111,21 +139,10 @@ const afterPull = (
   accountId: string,
   wasDeletedHere: boolean
 ): Session | undefined => {
-  if (!local?.sharing) {
-    if (copy.state !== 'shared') return local;
-    if (!local || local.updatedAt <= copy.updatedAt) return withShared(local, copy, accountId, {});
-
-    // Imported or edited while this phone did not know that it is shared. A CSV holds no counts.
-    return {
-      ...local,
-      tally: local.tally ?? copy.play.tally,
-      jointPlayId: copy.jointPlayId,
-      sharing: { accountId, groupIds: copy.groupIds },
-    };
-  }
+  if (!local || !isOnServerOrDue(local.sharing)) return afterPullOfUnknown(local, copy, accountId);
   const { sharing } = local;
 
-  if (sharing.accountId !== accountId || sharing.isWithdrawn) return local;
+  if (sharing.accountId !== accountId) return local;
   // An unsent edit is settled by the answer to it, but must not undo an untick made elsewhere.
   if (isUnsent(local)) {
     const groupIds = copy.state === 'shared' ? copy.groupIds : [];

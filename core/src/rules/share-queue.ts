@@ -74,10 +74,10 @@ export const shareQueue = (ledger: Ledger, accountId: string): ShareQueue => {
 
 export const shareRequestOf = (session: SharedSession): ShareRequest => {
   const { sharing, jointPlayId, createdAt, updatedAt } = session;
-  const { groupIds } = sharing;
+  const { groupIds, afterDeletion } = sharing;
 
   return groupIds.length > 0
-    ? { groupIds, play: playOf(session), jointPlayId, createdAt, updatedAt }
+    ? { groupIds, play: playOf(session), jointPlayId, afterDeletion, createdAt, updatedAt }
     : { groupIds, createdAt, updatedAt };
 };
 

@@ -27,8 +27,8 @@ export const sharingSchema = z.object({
   failure: shareFailureSchema.optional(),
   /** The joint play that this session starts or changes, until the server has it. */
   jointStart: jointStartSchema.optional(),
-  /** Deleted on the server, which is final, and kept on this phone. It is never sent again. */
-  isWithdrawn: z.literal(true).optional(),
+  /** Deleted on the server and kept here. Naming that deletion lets a new tick share it again. */
+  afterDeletion: z.int().min(0).optional(),
 });
 export type Sharing = z.infer<typeof sharingSchema>;
 

@@ -85,7 +85,6 @@ export const group = {
   destinations: {
     title: 'Share with',
     otherAccount: 'This session is shared under an account that is not signed in.',
-    withdrawn: 'This session was deleted from its groups, and cannot be shared again.',
   },
   joint: {
     title: 'Joint play',
@@ -114,7 +113,8 @@ export const group = {
   },
   notice: {
     conflict: 'A newer edit was saved first, so that one was kept.',
-    withdrawn: 'This session was deleted elsewhere. It stays on this phone only.',
+    withdrawn:
+      'This session had been deleted from its groups. It stays on this phone: tick a group to share it again.',
     refused: 'Not shared: {{reason}}',
     edited: 'A member edited one of your records.',
   },

@@ -88,7 +88,6 @@ export const group: typeof english = {
   destinations: {
     title: '共有先',
     otherAccount: 'この記録は、いまサインインしていないアカウントで共有されています。',
-    withdrawn: 'この記録はグループから削除済みのため、もう一度共有することはできません。',
   },
   joint: {
     title: 'ノリ打ち',
@@ -117,7 +116,8 @@ export const group: typeof english = {
   },
   notice: {
     conflict: '先に新しい編集が保存されていたため、そちらが残りました。',
-    withdrawn: 'この記録はほかで削除されています。この端末にだけ残します。',
+    withdrawn:
+      'この記録はグループから削除済みのため、この端末にだけ残します。共有先を選び直すと再び共有できます。',
     refused: '共有できませんでした：{{reason}}',
     edited: 'メンバーがあなたの記録を編集しました。',
   },

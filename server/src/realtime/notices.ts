@@ -36,14 +36,13 @@ export const outOfGroup = (groupId: string, userIds: string[]): Notice[] => [
 ];
 
 export const sessionChanged = (
-  sessionId: string,
-  authorId: string,
+  { id: sessionId, ownId, authorId }: { id: string; ownId: string; authorId: string },
   groupIds: Iterable<string>
 ): Notice[] => {
   const event = { type: 'session.changed', sessionId } as const;
 
   return [
-    { userIds: [authorId], event },
+    { userIds: [authorId], event: { ...event, sessionId: ownId } },
     ...Array.from(groupIds, (groupId) => ({ groupId, event: { ...event, groupId } })),
   ];
 };

@@ -3,7 +3,7 @@ import { and, desc, eq, lt } from 'drizzle-orm';
 
 import type { Db } from '../lib/database';
 import { users } from './tables/accounts';
-import { feedEntries } from './tables/records';
+import { feedEntries, sessions } from './tables/records';
 import { USER_FIELDS } from './user-repository';
 
 export const insertFeedEntry = async (
@@ -22,10 +22,11 @@ export const findFeedEntries = (
   authorId: string,
   before: number | undefined,
   limit: number
-): Promise<{ entry: typeof feedEntries.$inferSelect; editor: User | null }[]> =>
+): Promise<{ entry: typeof feedEntries.$inferSelect; ownId: string; editor: User | null }[]> =>
   db
-    .select({ entry: feedEntries, editor: USER_FIELDS })
+    .select({ entry: feedEntries, ownId: sessions.ownId, editor: USER_FIELDS })
     .from(feedEntries)
+    .innerJoin(sessions, eq(sessions.id, feedEntries.sessionId))
     .leftJoin(users, eq(users.id, feedEntries.editorId))
     .where(
       and(

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lte, or, sql } from 'drizzle-orm';
 
 import { type Db, prepared } from '../lib/database';
 import { users } from './tables/accounts';
@@ -32,6 +32,36 @@ const findQuery = prepared((db) =>
 
 export const findSession = async (db: Db, id: string): Promise<StoredSession | undefined> =>
   (await findQuery(db).execute({ id }))[0];
+
+const namesakesQuery = prepared((db) =>
+  db
+    .select(STORED_FIELDS)
+    .from(sessions)
+    .leftJoin(users, eq(users.id, sessions.lastEditorId))
+    .where(
+      or(
+        eq(sessions.id, sql.placeholder('ownId')),
+        and(
+          eq(sessions.authorId, sql.placeholder('authorId')),
+          eq(sessions.ownId, sql.placeholder('ownId'))
+        )
+      )
+    )
+);
+
+/** The author's session, and whether groups already know any session by that id. */
+export const findOwnSession = async (
+  db: Db,
+  authorId: string,
+  ownId: string
+): Promise<{ stored: StoredSession | undefined; isIdTaken: boolean }> => {
+  const rows = await namesakesQuery(db).execute({ authorId, ownId });
+
+  return {
+    stored: rows.find((row) => row.authorId === authorId && row.ownId === ownId),
+    isIdTaken: rows.some((row) => row.id === ownId),
+  };
+};
 
 export interface PositionRange {
   after: number;

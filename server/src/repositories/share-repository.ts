@@ -88,6 +88,7 @@ const editors = alias(users, 'editors');
 
 export interface SharedSessionRow {
   id: string;
+  ownId: string;
   author: { id: string; displayName: string };
   play: typeof sessions.$inferSelect.play;
   balanceYen: number;
@@ -106,6 +107,7 @@ export const findSharedSessions = (
   db
     .select({
       id: sessions.id,
+      ownId: sessions.ownId,
       author: USER_FIELDS,
       play: sessions.play,
       balanceYen: shares.balanceYen,

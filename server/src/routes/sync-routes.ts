@@ -30,7 +30,7 @@ export const registerSyncRoutes = (api: Api, deps: Deps): void => {
         response: {
           200: shareReplySchema,
           409: staleShareSchema.describe('stale_write'),
-          ...failures('not_author', 'storage_full'),
+          ...failures('storage_full'),
         },
       },
     },
@@ -44,7 +44,7 @@ export const registerSyncRoutes = (api: Api, deps: Deps): void => {
       schema: {
         summary: 'Delete one’s own session from every group',
         params: idParamsSchema,
-        response: { ...NO_CONTENT, ...failures('not_author', 'storage_full') },
+        response: { ...NO_CONTENT, ...failures('storage_full') },
       },
     },
     async ({ callerId, params }, reply) => {

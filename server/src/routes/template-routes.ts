@@ -36,7 +36,7 @@ export const registerTemplateRoutes = (api: Api, deps: Deps): void => {
       schema: {
         summary: 'Publish a memo',
         body: publishRequestSchema,
-        response: { 201: templateSchema, ...failures('storage_full') },
+        response: { 201: templateSchema, ...failures('not_record_only', 'storage_full') },
       },
     },
     ({ callerId, body }, reply) => {

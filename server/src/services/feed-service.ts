@@ -11,6 +11,7 @@ const PAGE_SIZE = 50;
 interface Edit {
   authorId: string;
   sessionId: string;
+  ownId: string;
   editorId: string;
   groupName: string;
 }
@@ -23,7 +24,7 @@ const amountsOf = (play: Play): FeedAmounts => {
 
 export const recordEdit = async (
   { db, now, announce }: Writing,
-  { groupName, ...edit }: Edit,
+  { groupName, ownId, ...edit }: Edit,
   before: Play,
   after: Play
 ): Promise<void> => {
@@ -38,7 +39,7 @@ export const recordEdit = async (
       after: amountsOf(after),
     },
   });
-  announce({ userIds: [edit.authorId], event: { type: 'feed.edited', sessionId: edit.sessionId } });
+  announce({ userIds: [edit.authorId], event: { type: 'feed.edited', sessionId: ownId } });
 };
 
 export const getFeed = (storage: Storage, callerId: string, before?: number): Promise<Feed> =>
@@ -47,9 +48,9 @@ export const getFeed = (storage: Storage, callerId: string, before?: number): Pr
     const { page, hasMore } = cutPage(rows, PAGE_SIZE);
 
     return {
-      entries: page.map(({ entry, editor }) => ({
+      entries: page.map(({ entry, ownId, editor }) => ({
         id: entry.id,
-        sessionId: entry.sessionId,
+        sessionId: ownId,
         editor: editor ?? undefined,
         editedAt: entry.editedAt.toISOString(),
         ...entry.details,

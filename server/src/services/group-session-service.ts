@@ -28,6 +28,7 @@ export interface Placement {
 
 const toGroupSession = (row: SharedSessionRow, group: Group, callerId: string): GroupSession => ({
   ...row,
+  ownId: row.author.id === callerId ? row.ownId : undefined,
   play: row.play!,
   jointPlayId: row.jointPlayId ?? undefined,
   lastEditor: row.lastEditor ?? undefined,
@@ -107,7 +108,8 @@ export const editGroupSession = (
         lastEditGroupId: groupId,
       });
       if (!isOwn) {
-        const edit = { authorId, sessionId, editorId: callerId, groupName: group.name };
+        const { ownId } = stored;
+        const edit = { authorId, sessionId, ownId, editorId: callerId, groupName: group.name };
         await recordEdit(writing, edit, stored.play, request.play);
       }
     }

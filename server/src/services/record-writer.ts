@@ -50,5 +50,5 @@ export const writeSession = async (
     for (const groupId of groupIds) await upsertShare(db, { ...share, groupId });
   }
 
-  writing.announce(...sessionChanged(sessionId, author.id, [...groupIds, ...dropped]));
+  writing.announce(...sessionChanged(next, [...groupIds, ...dropped]));
 };

@@ -5,12 +5,13 @@ import type {
   ShareReply,
   ShareRequest,
 } from '@pachinko-ledger/core/schemas/api/shares';
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { Refusal } from '../lib/refusal';
 import { deleteFeedEntriesOf } from '../repositories/feed-repository';
 import { lockGroups } from '../repositories/group-repository';
-import { findSession, type StoredSession } from '../repositories/session-repository';
+import { findOwnSession, type StoredSession } from '../repositories/session-repository';
 import { loadAccess, lockCaller } from './access';
 import { type Storage, write, type Writing } from './deps';
 import { writeSession } from './record-writer';
@@ -18,8 +19,9 @@ import { NEVER_STAMPED, settleStamp } from './stamps';
 
 const NO_EDITOR = { lastEditorId: null, lastEditorName: null, lastEditGroupId: null };
 
-const blankSession = (id: string, authorId: string): StoredSession => ({
+const blankSession = (id: string, ownId: string, authorId: string): StoredSession => ({
   id,
+  ownId,
   authorId,
   play: null,
   isDeleted: false,
@@ -32,9 +34,23 @@ const blankSession = (id: string, authorId: string): StoredSession => ({
   ...NO_EDITOR,
 });
 
+/** `current` is a blank session while nothing is stored. */
+const loadOwnSession = async (
+  { db }: Writing,
+  authorId: string,
+  ownId: string
+): Promise<{ stored: StoredSession | undefined; current: StoredSession }> => {
+  const { stored, isIdTaken } = await findOwnSession(db, authorId, ownId);
+
+  return {
+    stored,
+    current: stored ?? blankSession(isIdTaken ? randomUUID() : ownId, ownId, authorId),
+  };
+};
+
 export const toOwnCopy = (session: StoredSession): OwnCopy => {
-  const { id, play, groupIds, createdAt, updatedAt, lastEditorId, lastEditorName } = session;
-  if (session.isDeleted) return { state: 'deleted', id };
+  const { ownId: id, play, groupIds, createdAt, updatedAt, lastEditorId, lastEditorName } = session;
+  if (session.isDeleted) return { state: 'deleted', id, deletion: session.position };
   if (!play) return { state: 'unshared', id, updatedAt };
 
   return {
@@ -92,12 +108,11 @@ const applyShare = async (
 ): Promise<ShareReply & { isStale: boolean }> => {
   await lockGroups(writing.db, request.groupIds, 'share');
   const author = await lockCaller(writing, callerId);
-  const stored = await findSession(writing.db, id);
-  const current = stored ?? blankSession(id, callerId);
-  if (current.authorId !== callerId) throw new Refusal('not_author');
+  const { stored, current } = await loadOwnSession(writing, callerId, id);
+  const isSharedAgain = request.afterDeletion === current.position && request.groupIds.length > 0;
 
   const { updatedAt: stamp, cappedStamps } = settleStamp(current, callerId, request, writing.now);
-  if (current.isDeleted || stamp < current.destinationsAt) {
+  if ((current.isDeleted && !isSharedAgain) || stamp < current.destinationsAt) {
     return { copy: toOwnCopy(current), refusals: [], isStale: true };
   }
 
@@ -108,6 +123,7 @@ const applyShare = async (
   const next: StoredSession = {
     ...current,
     ...recordedAfter(current, request, stamp, groupIds.length > 0),
+    isDeleted: false,
     groupIds,
     jointPlayId: request.jointPlayId ?? null,
     createdAt: request.createdAt,
@@ -145,10 +161,13 @@ export const shareSession = async (
 export const deleteSession = (storage: Storage, callerId: string, id: string): Promise<void> =>
   write(storage, async (writing) => {
     const author = await lockCaller(writing, callerId);
-    const stored = await findSession(writing.db, id);
-    if (stored && stored.authorId !== callerId) throw new Refusal('not_author');
-    if (stored?.isDeleted) return;
+    const { stored, current } = await loadOwnSession(writing, callerId, id);
+    if (current.isDeleted) return;
 
-    await writeSession(writing, author, stored, { ...blankSession(id, callerId), isDeleted: true });
-    await deleteFeedEntriesOf(writing.db, id);
+    await writeSession(writing, author, stored, {
+      ...blankSession(current.id, id, callerId),
+      cappedStamps: current.cappedStamps,
+      isDeleted: true,
+    });
+    await deleteFeedEntriesOf(writing.db, current.id);
   });

@@ -1,3 +1,4 @@
+import { forecastsIn } from '@pachinko-ledger/core/rules/public-memo';
 import { SERVER_LIMITS } from '@pachinko-ledger/core/rules/server-limits';
 import type {
   PublishRequest,
@@ -83,6 +84,7 @@ export const publishTemplate = (
 ): Promise<Template> =>
   write(storage, async (writing) => {
     const { db, now } = writing;
+    if (forecastsIn(content).length > 0) throw new Refusal('not_record_only');
     await lockCaller(writing, publisherId);
 
     const row = await upsertTemplate(db, { publisherId, machineId, content, publishedAt: now });

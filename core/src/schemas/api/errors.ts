@@ -5,12 +5,12 @@ import { momentSchema } from './common';
 /** Every error code, with its HTTP status and English message. The app words its own by code. */
 export const API_ERRORS = {
   invalid_request: [400, 'The request is malformed or out of range'],
+  not_record_only: [400, 'A public memo may not give odds, settings or advice'],
   /** The only 401: the token is missing, unknown or revoked. Return to Sign-in. */
   unauthorized: [401, 'Sign in again'],
   apple_token_refused: [403, 'The Apple identity token was refused'],
   local_only: [403, 'Development mode answers local requests only'],
   forbidden: [403, 'Your role does not allow this'],
-  not_author: [403, 'Another account shared this session'],
   plan_required: [403, 'Admins need the permissioned-groups plan'],
   /** Creating or joining past the plan's limit: open the Plans screen. */
   group_limit_reached: [403, 'You are in as many groups as your plan allows'],

@@ -12,6 +12,8 @@ export const groupSessionParamsSchema = z.object({ id: idSchema, sessionId: idSc
 /** GET /groups/:id/sessions/:sessionId. Fails with session_not_found. */
 export const groupSessionSchema = z.object({
   id: idSchema,
+  /** For the author only: its id in their ledger. That is `id`, unless another account had it first. */
+  ownId: idSchema.optional(),
   author: userSchema,
   play: playSchema,
   balanceYen: z.int(),
@@ -58,6 +60,7 @@ export type FeedAmounts = z.infer<typeof feedAmountsSchema>;
 
 export const feedEntrySchema = z.object({
   id: z.int(),
+  /** Its id in the caller's ledger. */
   sessionId: idSchema,
   date: daySchema,
   machineName: placeNameSchema.optional(),

@@ -12,7 +12,7 @@ import { apiErrorSchema, errorCodeSchema } from './errors';
 
 /**
  * PUT /sessions/:id/share → `shareReplySchema`, or 409 `staleShareSchema`. Also fails with
- * not_author or storage_full.
+ * storage_full. The id is the caller's own: another account's session of that id is another session.
  *
  * Stamp each change, a change of destinations too, later than the copy that it changes. The server
  * caps the stamp at its own time, so keep the `updatedAt` that comes back. Resend with the same
@@ -26,6 +26,8 @@ export const shareRequestSchema = z
     play: playSchema.optional(),
     /** Counts in that joint play once its group is a destination and the author a participant. */
     jointPlayId: idSchema.optional(),
+    /** Shares a deleted session again. It must be the `deletion` of the server's present copy. */
+    afterDeletion: z.int().min(0).optional(),
     createdAt: stampSchema,
     updatedAt: stampSchema,
   })
@@ -35,7 +37,8 @@ export const shareRequestSchema = z
   });
 export type ShareRequest = z.infer<typeof shareRequestSchema>;
 
-// DELETE /sessions/:id → 204, also when repeated or never shared. It is final, and beats any edit.
+// DELETE /sessions/:id → 204, also when repeated or never shared. It beats any edit made without
+// knowing of it.
 
 export const sharedCopySchema = z.object({
   state: z.literal('shared'),
@@ -55,8 +58,8 @@ export const ownCopySchema = z.discriminatedUnion('state', [
   sharedCopySchema,
   /** In no group any more, by an untick, leaving or a group's end. The phone keeps its session. */
   z.object({ state: z.literal('unshared'), id: idSchema, updatedAt: stampSchema }),
-  /** The author deleted it. */
-  z.object({ state: z.literal('deleted'), id: idSchema }),
+  /** The author deleted it. `deletion` tells this deletion from any earlier or later one. */
+  z.object({ state: z.literal('deleted'), id: idSchema, deletion: z.int() }),
 ]);
 export type OwnCopy = z.infer<typeof ownCopySchema>;
 

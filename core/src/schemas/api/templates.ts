@@ -27,7 +27,8 @@ export type TemplateContent = z.infer<z.ZodObject<typeof contentShape>>;
 
 /**
  * POST /templates → 201 `templateSchema`. An account has one memo for each machine: publishing
- * again replaces its content, and keeps its downloads and reports.
+ * again replaces its content, and keeps its downloads and reports. Fails with not_record_only
+ * for a name that `forecastsIn` finds.
  */
 export const publishRequestSchema = z
   .strictObject({ machineId: placeIdSchema, ...contentShape })

@@ -10,6 +10,7 @@ import {
   jsonb,
   pgTable,
   primaryKey,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -23,8 +24,11 @@ export type CappedStamp = [requestDigest: string, stamp: number];
 export const sessions = pgTable(
   'sessions',
   {
+    /** What groups know it by: `ownId`, unless another account had that id first. */
     id: uuid('id').primaryKey(),
     authorId: references('author_id', () => users.id),
+    /** Its id in the author's ledger. Two players who import one file hold the same ids. */
+    ownId: uuid('own_id').notNull(),
     /** Null once the session is in no group. */
     play: jsonb('play').$type<Play>(),
     isDeleted: boolean('is_deleted').notNull(),
@@ -40,6 +44,7 @@ export const sessions = pgTable(
     position: wholeNumber('position').notNull(),
   },
   (table) => [
+    uniqueIndex('sessions_own_id_idx').on(table.authorId, table.ownId),
     index('sessions_author_idx').on(table.authorId, table.position),
     index('sessions_joint_play_idx').on(table.jointPlayId).where(isNotNull(table.jointPlayId)),
     index('sessions_editor_idx').on(table.lastEditorId).where(isNotNull(table.lastEditorId)),
