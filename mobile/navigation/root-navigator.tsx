@@ -6,7 +6,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { laterScreen } from '@/navigation/later-screen';
@@ -64,4 +64,4 @@ const RootNavigator = (): ReactElement => {
   );
 };
 
-export default RootNavigator;
+export default memo(RootNavigator);

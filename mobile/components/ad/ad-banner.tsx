@@ -1,7 +1,7 @@
 import { dayNumber } from '@pachinko-ledger/core/rules/calendar';
 import { PRODUCTS } from '@pachinko-ledger/core/rules/plans';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
@@ -37,4 +37,4 @@ const AdBanner = (): ReactElement | null => {
   );
 };
 
-export default AdBanner;
+export default memo(AdBanner);

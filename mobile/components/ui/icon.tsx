@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '@/lib/theme';
@@ -13,9 +13,11 @@ interface IconProps {
   color?: ColorToken;
 }
 
-/** Decorative. The box keeps the layout still while the icon font loads. */
-export const Icon = ({ name, size = 20, color = 'foreground' }: IconProps): ReactElement => (
+const IconBox = ({ name, size = 20, color = 'foreground' }: IconProps): ReactElement => (
   <View aria-hidden style={{ width: size, height: size }} className="items-center justify-center">
     <Ionicons name={name} size={size} color={usePalette()[color]} />
   </View>
 );
+
+/** Decorative. The box keeps the layout still while the icon font loads. */
+export const Icon = memo(IconBox);

@@ -2,21 +2,20 @@ import type { ChartRange } from '@pachinko-ledger/core/rules/chart-series';
 import { NO_FILTER, testsOf, type SessionFilter } from '@pachinko-ledger/core/rules/session-filter';
 import type { TimelineEntry } from '@pachinko-ledger/core/rules/timeline-entries';
 import { cornersByPlay } from '@pachinko-ledger/core/rules/totals';
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
 
 import AdBanner from '@/components/ad/ad-banner';
 import CornerChoice from '@/components/ledger/corner-choice';
 import FilterBar from '@/components/ledger/filter-bar';
+import LedgerActions from '@/components/ledger/ledger-actions';
 import LedgerCalendar from '@/components/ledger/ledger-calendar';
 import LedgerCharts from '@/components/ledger/ledger-charts';
 import LedgerSummary from '@/components/ledger/ledger-summary';
 import TimelineList from '@/components/ledger/timeline-list';
-import UnitToggle from '@/components/ledger/unit-toggle';
 import { Button } from '@/components/ui/button';
 import { Fab } from '@/components/ui/fab';
-import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 
@@ -41,6 +40,8 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
   const appliedFilter = useDeferredValue(filter ?? NO_FILTER);
   const tests = useMemo(() => testsOf(appliedFilter), [appliedFilter]);
   const timeline = useNarrowedTimeline(tests);
+  // After a save the totals and the new row are drawn first, and the charts a moment later.
+  const chartTimeline = useDeferredValue(timeline);
   const isFiltered = tests.length > 0;
   const corners = unit === 'units' ? cornersByPlay(timeline.totals) : [];
   const corner = corners.find((key) => key === chosenCorner) ?? corners[0];
@@ -51,10 +52,14 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
       ...(calendar?.day && { date: calendar.day }),
     });
 
-  const handleFilterChange = (next: SessionFilter | undefined): void => {
+  const handleFilterChange = useCallback((next: SetStateAction<SessionFilter | undefined>) => {
     setFilter(next);
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  };
+  }, []);
+
+  const handleToggleFilter = useCallback(() => handleFilterChange((open) => (open ? undefined : NO_FILTER)), [handleFilterChange]);
+
+  const handleToggleCalendar = useCallback(() => setCalendar((open) => (open ? undefined : { day: today })), [today]);
 
   const view = { timeline, corner, today };
   const cornerChoice = corner && corners.length > 1 && (
@@ -63,7 +68,7 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
   const overview = (
     <>
       <LedgerSummary {...view} isFiltered={isFiltered} />
-      <LedgerCharts {...view} range={range} onRangeChange={setRange} />
+      <LedgerCharts {...view} timeline={chartTimeline} range={range} onRangeChange={setRange} />
       {timeline.months.length > 0 && <AdBanner />}
     </>
   );
@@ -90,24 +95,7 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
   return (
     <Screen
       title={t('common.tabs.Ledger')}
-      actions={
-        <>
-          <UnitToggle testID="unit" />
-          <IconButton
-            icon={filter ? 'close' : 'search'}
-            variant={filter ? 'filled' : 'outline'}
-            label={t(filter ? 'ledger.filter.clear' : 'ledger.filter.open')}
-            onPress={() => handleFilterChange(filter ? undefined : NO_FILTER)}
-            testID="toggle-filter"
-          />
-          <IconButton
-            icon={calendar ? 'list' : 'calendar-outline'}
-            label={t(calendar ? 'ledger.showList' : 'ledger.showCalendar')}
-            onPress={() => setCalendar(calendar ? undefined : { day: today })}
-            testID="toggle-calendar"
-          />
-        </>
-      }>
+      actions={<LedgerActions isFilterOpen={Boolean(filter)} isCalendarOpen={Boolean(calendar)} onToggleFilter={handleToggleFilter} onToggleCalendar={handleToggleCalendar} />}>
       {filter && (
         <FilterBar timeline={wholeTimeline} value={filter} onChange={handleFilterChange} />
       )}
