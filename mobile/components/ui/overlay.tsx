@@ -42,16 +42,21 @@ export const Overlay = ({ place, onClose, children }: OverlayProps): ReactElemen
         <View
           // Events bubble out of a modal, and the form beneath would take the field for its own.
           onFocus={(event) => event.stopPropagation()}
-          className="flex-1 items-center"
-          style={{ paddingTop: place === 'full' ? 0 : insets.top }}>
+          className="flex-1 items-center">
           <Pressable
             role="button"
             aria-label={t('common.close')}
             onPress={handleBackdrop}
             className="absolute inset-0 bg-black/50"
           />
-          <View pointerEvents="box-none" className={cn('w-full max-w-phone flex-1', PLACES[place])}>
-            <OverlayContext value={context}>{children}</OverlayContext>
+          <View pointerEvents="box-none" className="w-full max-w-phone flex-1">
+            <View
+              pointerEvents="box-none"
+              className={cn('flex-1', PLACES[place])}
+              style={{ marginTop: place === 'full' ? 0 : insets.top }}>
+              <OverlayContext value={context}>{children}</OverlayContext>
+            </View>
+            {/* Outside the inset, so that it lies exactly over the app's own copy. */}
             <ToastHost />
           </View>
         </View>
