@@ -11,6 +11,8 @@ const WEB_FONTS = ['-apple-system', 'system-ui', 'Hiragino Sans', 'Noto Sans CJK
 
 module.exports = {
   darkMode: 'class',
+  // Keeps fifty variables off every element of the web build, which makes restyling cheaper.
+  experimental: { optimizeUniversalDefaults: isWeb },
   content: ['./*.tsx', './{components,navigation,screens}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   theme: {

@@ -11,7 +11,12 @@ interface LedgerActionsProps {
   onToggleCalendar: () => void;
 }
 
-const LedgerActions = ({ isFilterOpen, isCalendarOpen, onToggleFilter, onToggleCalendar }: LedgerActionsProps): ReactElement => {
+const LedgerActions = ({
+  isFilterOpen,
+  isCalendarOpen,
+  onToggleFilter,
+  onToggleCalendar,
+}: LedgerActionsProps): ReactElement => {
   const { t } = useTranslation();
 
   return (

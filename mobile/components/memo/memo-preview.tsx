@@ -21,8 +21,7 @@ const MemoPreview = ({ content }: { content: TemplateContent }): ReactElement =>
   );
 
   return (
-    // Focusable, so that a keyboard can scroll it.
-    <View tabIndex={0} testID="memo-preview">
+    <View testID="memo-preview">
       <SectionBand title={t('machine.states.title')} />
       <Text className="px-4 py-3">{states.join(separator)}</Text>
       {content.buttons.length > 0 && <SectionBand title={t('machine.buttons.title')} />}

@@ -36,7 +36,9 @@ export const Fold = ({ title, isWanted, hasError, children, testID }: FoldProps)
         </Text>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="primary" />
       </Collapsible.Trigger>
-      {isOpen && <View className="gap-3 pb-3">{children}</View>}
+      <Collapsible.Content>
+        <View className="gap-3 pb-3">{children}</View>
+      </Collapsible.Content>
     </Collapsible.Root>
   );
 };

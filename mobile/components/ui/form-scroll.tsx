@@ -45,6 +45,8 @@ export const FormScroll = (props: FormScrollProps): ReactElement => {
     <ScrollView
       ref={scroll}
       keyboardShouldPersistTaps="handled"
+      // Lets a browser's keyboard scroll a page of plain text.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       {...(Platform.OS === 'ios' && followFocus)}
       {...props}
     />

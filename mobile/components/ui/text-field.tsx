@@ -51,7 +51,7 @@ export const TextField = ({
         placeholderTextColor={usePalette()['muted-foreground']}
         textAlignVertical={input.multiline ? 'top' : 'center'}
         className={cn(
-          'min-w-0 flex-1 py-2 text-foreground web:outline-none',
+          'min-w-0 flex-1 py-2 text-foreground web:outline-none web:placeholder-shown:text-muted-foreground',
           input.multiline ? 'min-h-24' : 'min-h-12',
           isFigure ? 'text-right font-display text-[20px]' : 'text-[16px]'
         )}

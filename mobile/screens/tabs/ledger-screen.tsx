@@ -2,7 +2,15 @@ import type { ChartRange } from '@pachinko-ledger/core/rules/chart-series';
 import { NO_FILTER, testsOf, type SessionFilter } from '@pachinko-ledger/core/rules/session-filter';
 import type { TimelineEntry } from '@pachinko-ledger/core/rules/timeline-entries';
 import { cornersByPlay } from '@pachinko-ledger/core/rules/totals';
-import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement, type SetStateAction } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
 
@@ -57,9 +65,15 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, []);
 
-  const handleToggleFilter = useCallback(() => handleFilterChange((open) => (open ? undefined : NO_FILTER)), [handleFilterChange]);
+  const handleToggleFilter = useCallback(
+    () => handleFilterChange((open) => (open ? undefined : NO_FILTER)),
+    [handleFilterChange]
+  );
 
-  const handleToggleCalendar = useCallback(() => setCalendar((open) => (open ? undefined : { day: today })), [today]);
+  const handleToggleCalendar = useCallback(
+    () => setCalendar((open) => (open ? undefined : { day: today })),
+    [today]
+  );
 
   const view = { timeline, corner, today };
   const cornerChoice = corner && corners.length > 1 && (
@@ -95,7 +109,14 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
   return (
     <Screen
       title={t('common.tabs.Ledger')}
-      actions={<LedgerActions isFilterOpen={Boolean(filter)} isCalendarOpen={Boolean(calendar)} onToggleFilter={handleToggleFilter} onToggleCalendar={handleToggleCalendar} />}>
+      actions={
+        <LedgerActions
+          isFilterOpen={Boolean(filter)}
+          isCalendarOpen={Boolean(calendar)}
+          onToggleFilter={handleToggleFilter}
+          onToggleCalendar={handleToggleCalendar}
+        />
+      }>
       {filter && (
         <FilterBar timeline={wholeTimeline} value={filter} onChange={handleFilterChange} />
       )}
