@@ -50,3 +50,29 @@ export const openStoreScreen = async (page: Page) => {
   await page.goto('/stores');
   await shown(page, 'store-row').first().tap();
 };
+
+/** A day, as YYYY-MM-DD, of the month before the present one in Japan. */
+export const dayOfLastMonth = (day: number) => {
+  const now = new Date(Date.now() + 9 * 3_600_000);
+
+  return new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() - 1, day))
+    .toISOString()
+    .slice(0, 10);
+};
+
+/** In an editor whose date is in the present month or the last. */
+export const pickDate = async (page: Page, date: string) => {
+  await shown(page, 'pick-date').tap();
+  const sheet = shown(page, 'sheet');
+
+  await expect(sheet.getByTestId(/^day-/).first()).toBeVisible();
+  if (!(await sheet.getByTestId(`day-${date}`).isVisible()))
+    await sheet.getByTestId('calendar-previousMonth').tap();
+  await sheet.getByTestId(`day-${date}`).tap();
+  await expect(sheet).toBeHidden();
+};
+
+export const moveToNextMachine = async (page: Page) => {
+  await shown(page, 'move-session').tap();
+  await expect(shown(page, 'move-session')).toBeDisabled();
+};

@@ -39,7 +39,7 @@ export interface SessionValues extends Record<TypedName, string> {
 
 export type SessionControl = Control<SessionValues, unknown, Play>;
 
-const blankIfZero = (amount: number): string => (amount === 0 ? '' : String(amount));
+export const blankIfZero = (amount: number): string => (amount === 0 ? '' : String(amount));
 
 export const valuesOf = (play: Play): SessionValues => ({
   date: play.date,

@@ -1,6 +1,11 @@
 import { balanceYen } from '@pachinko-ledger/core/rules/balance';
 import { isCalendarDay } from '@pachinko-ledger/core/rules/calendar';
-import { followersOf, linkedSessions } from '@pachinko-ledger/core/rules/session-links';
+import {
+  followersOf,
+  linkedSessions,
+  movesEmptyHanded,
+  sessionsBefore,
+} from '@pachinko-ledger/core/rules/session-links';
 import {
   deleteSession,
   saveSession,
@@ -58,7 +63,9 @@ export const useSessionEditor = (target: EditorTarget): SessionEditor => {
         (version) => formats.signedYen(balanceYen(version))
       );
 
-      return `${follower.machine?.name ?? formats.shortDate(follower.date)}: ${before} → ${after}`;
+      const place = sessionsBefore(ledger.sessions, follower).length + 1;
+
+      return `${follower.machine?.name ?? t('editor.nthMachine', { place })}: ${before} → ${after}`;
     });
 
     return ask({
@@ -82,8 +89,15 @@ export const useSessionEditor = (target: EditorTarget): SessionEditor => {
       return { ...present, ...edit(present) };
     };
     const { ledger } = useLedgerState.getState();
-    const followers = followersOf(ledger.sessions, editedIn(ledger));
-    const links = followers.length > 0 ? await askAboutLinks(ledger, followers) : 'follow';
+    const edited = editedIn(ledger);
+    const followers = followersOf(ledger.sessions, edited);
+    let links: LinkChoice | undefined = 'follow';
+
+    if (followers.length > 0) {
+      links = movesEmptyHanded(ledger.sessions, edited)
+        ? 'unlink'
+        : await askAboutLinks(ledger, followers);
+    }
     if (!links) return false;
 
     await commitLedger((latest) => saveSession(latest, editedIn(latest), Date.now(), links));

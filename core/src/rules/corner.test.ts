@@ -26,4 +26,8 @@ test('an exchange value above the lend price is unusual, and above twice it a sl
     ),
     ['usual', 'usual', 'aboveLend', 'aboveLend', 'slip']
   );
+  assert.deepEqual(
+    [150, 151].map((units) => judgeExchange({ lend: per1000(50), exchange: per1000(units) })),
+    ['usual', 'farBelowLend']
+  );
 });

@@ -57,11 +57,15 @@ export const haveSameRates = (a: Corner, b: Corner): boolean =>
   compareRates(a.lend, b.lend) === 0 &&
   compareRates(a.exchange, b.exchange) === 0;
 
-/** An exchange value above the lend price is unusual; above twice it, a typing slip. */
+/**
+ * An exchange value above the lend price is unusual; above twice it, a typing slip. One under a
+ * third of it is most likely 56 typed for 5.6.
+ */
 export const judgeExchange = ({
   lend,
   exchange,
-}: Pick<Corner, 'lend' | 'exchange'>): 'usual' | 'aboveLend' | 'slip' => {
+}: Pick<Corner, 'lend' | 'exchange'>): 'usual' | 'aboveLend' | 'farBelowLend' | 'slip' => {
   if (compareRates(exchange, { units: lend.units, yen: 2 * lend.yen }) > 0) return 'slip';
+  if (compareRates(exchange, { units: 3 * lend.units, yen: lend.yen }) < 0) return 'farBelowLend';
   return compareRates(exchange, lend) > 0 ? 'aboveLend' : 'usual';
 };

@@ -1,3 +1,5 @@
+import type { JointPlay } from '../schemas/api/joint-plays';
+
 export interface JointShare {
   ownYen: number;
   splitYen: number;
@@ -25,4 +27,21 @@ export const jointShares = (
   });
 
   return { totalYen, shares };
+};
+
+/** The joint play as it will be once these, with this balance, are the participant's sessions. */
+export const withOwnResult = (
+  jointPlay: JointPlay,
+  own: Pick<JointPlay['participants'][number], 'id' | 'sessionIds' | 'ownYen'>
+): JointPlay => {
+  const people = jointPlay.participants.map((one) =>
+    one.id === own.id ? { ...one, ...own } : one
+  );
+  const { totalYen, shares } = jointShares(people.map(({ ownYen }) => ownYen));
+
+  return {
+    ...jointPlay,
+    totalYen,
+    participants: people.map((one, i) => ({ ...one, ...shares[i] })),
+  };
 };

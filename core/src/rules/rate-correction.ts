@@ -4,6 +4,7 @@ import type { Corner } from '../schemas/store';
 import { cornerKey, cornerOf, haveSameRates } from './corner';
 import { linkedSessions } from './session-links';
 import { stampSessions } from './session-save';
+import { newestFirst } from './timeline';
 
 /** Gives a corner's rates to the past sessions played there between two days, inclusive. */
 export interface RateCorrection {
@@ -25,6 +26,25 @@ export const sessionsAtOtherRates = (
     (session) =>
       session.store?.id === storeId && cornerKey(session) === key && !haveSameRates(session, corner)
   );
+};
+
+/** The days of the latest run at one other rate. Before it, the rate may really have been different. */
+export const suggestedRange = (
+  ledger: Ledger,
+  storeId: string,
+  corner: Corner
+): Pick<RateCorrection, 'from' | 'to'> | undefined => {
+  const sessions = sessionsAtOtherRates(ledger, storeId, corner).sort(newestFirst);
+  const [latest] = sessions;
+  if (!latest) return undefined;
+
+  let from = latest.date;
+
+  for (const session of sessions) {
+    if (!haveSameRates(session, latest)) break;
+    from = session.date;
+  }
+  return { from, to: latest.date };
 };
 
 /** The sessions as they are and as they would be. Linked sessions always change together. */

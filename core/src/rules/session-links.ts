@@ -28,6 +28,16 @@ const sharesPlace = (a: Session, b: Session): boolean =>
 export const linkHolds = (first: Session, second: Session): boolean =>
   first.carriedOut === second.carriedIn && sharesPlace(first, second);
 
+/** A new session that takes no units from the last machine may be at any store or corner. */
+export const movesEmptyHanded = (sessions: Sessions, session: Session): boolean =>
+  !sessions.has(session.id) &&
+  session.carriedIn === 0 &&
+  sessions.get(session.previousId ?? '')?.carriedOut === 0;
+
+/** The sessions that led to this one, the latest first. */
+export const sessionsBefore = (sessions: Sessions, session: Session): Session[] =>
+  walk(sessions, session, 'previousId');
+
 const withCarriedOut = (session: Session, carriedOut: number): Session => {
   const { outUnits, deposit } = session;
   const tookEverything = outUnits === deposit + session.carriedOut;

@@ -8,10 +8,16 @@ import { balanceYen } from './balance';
 import { DEFAULT_CORNERS, parCorner } from './corner';
 import { applyChange } from './ledger';
 import { LIMITS } from './limits';
-import { correctRates, previewCorrection } from './rate-correction';
+import { correctRates, previewCorrection, suggestedRange } from './rate-correction';
 import { deleteSession, editSession, saveSession } from './session-save';
-import { newSession, sessionAfterMove } from './session-start';
-import { cashOutStored, removeCorner, saveCorner, setStoredBalance } from './store-edits';
+import { hasPlayedSince, newSession, sessionAfterMove, unfinishedMove } from './session-start';
+import {
+  cashOutStored,
+  offerCorner,
+  removeCorner,
+  saveCorner,
+  setStoredBalance,
+} from './store-edits';
 import { storedBalance, storedHistory, storedMovements } from './stored-units';
 
 const NOW = Date.UTC(2026, 4, 1, 3);
@@ -124,6 +130,34 @@ test('a store’s new rate reaches the next session and no past one, until it is
 
   apply(correctRates(ledger, correction, NOW));
   assert.deepEqual([early!, late!].map(read).map(balanceYen), [11_200, 10_000]);
+});
+
+test('a correction starts at the latest wrong rate, and leaves an earlier real one alone', () => {
+  add({ date: '2026-04-01' });
+  for (const date of ['2026-04-20', '2026-04-10']) add({ date, ...nonPar });
+  const corner = { ...nonPar, exchange: { units: 52, yen: 1000 } };
+
+  assert.deepEqual(suggestedRange(ledger, store.id, corner), {
+    from: '2026-04-10',
+    to: '2026-04-20',
+  });
+  assert.equal(hasPlayedSince(ledger, store.id, '2026-04-19'), true);
+  assert.equal(hasPlayedSince(ledger, store.id, '2026-04-20'), false);
+});
+
+test('rates typed before the store was chosen never replace that store’s own', () => {
+  apply(offerCorner(ledger, store.id, nonPar, NOW));
+  apply(offerCorner(ledger, store.id, DEFAULT_CORNERS.slot, NOW));
+  assert.deepEqual(ledger.stores.get(store.id)!.corners[0], nonPar);
+});
+
+test('a move is unfinished until its next session is saved, or the day ends', () => {
+  const first = add({ outUnits: 800, carriedOut: 800 });
+
+  assert.equal(unfinishedMove(ledger, NOW)?.id, first);
+  assert.equal(unfinishedMove(ledger, NOW + 86_400_000), undefined);
+  move(first, {});
+  assert.equal(unfinishedMove(ledger, NOW), undefined);
 });
 
 test('a new session starts at the place last used, not at an import’s last row', () => {

@@ -26,7 +26,7 @@ export const lastUsedSession = (
 };
 
 /** The store's present rates for the corner of `like`, or `like` itself where it has none. */
-const presentCorner = (store: Store | undefined, like: Corner): Corner =>
+export const presentCorner = (store: Store | undefined, like: Corner): Corner =>
   cornerOf(store?.corners.find((corner) => cornerKey(corner) === cornerKey(like)) ?? like);
 
 /** The corner last played at this store, or with no store, for a game type. */
@@ -44,6 +44,12 @@ export const usualCorner = (
 
   return presentCorner(store, last ?? first ?? DEFAULT_CORNERS[gameType]);
 };
+
+/** Rates typed for a day before the last visit are history, not the store's present ones. */
+export const hasPlayedSince = (ledger: Ledger, storeId: string, date: string): boolean =>
+  [...ledger.sessions.values()].some(
+    (session) => session.date > date && session.store?.id === storeId && !session.isOutsideStored
+  );
 
 const blankSession = (id: string, now: number): Omit<Session, keyof Corner> => ({
   id,
@@ -87,3 +93,25 @@ export const sessionAfterMove = (previous: Session, id: string, now: number): Se
 /** What a move carries: the units typed, else all that was neither deposited nor cashed. */
 export const unitsLeftToCarry = ({ carriedOut, returnYen, outUnits, deposit }: Amounts): number =>
   carriedOut > 0 || returnYen !== undefined ? carriedOut : outUnits - deposit;
+
+/** The last session, if it was saved today with units for a next machine that has no session yet. */
+export const unfinishedMove = (ledger: Ledger, now: number): Session | undefined => {
+  const last = lastUsedSession(ledger);
+  if (!last || last.carriedOut === 0 || last.nextId || last.isInProgress) return undefined;
+
+  return localDay(new Date(last.updatedAt)) === localDay(new Date(now)) && !last.isOutsideStored
+    ? last
+    : undefined;
+};
+
+export const carriesEverything = (amounts: Amounts): boolean =>
+  amounts.carriedOut > 0 && amounts.carriedOut === unitsLeftToCarry({ ...amounts, carriedOut: 0 });
+
+/**
+ * What a session that carried everything carries after an edit. Cash received with no next session
+ * means that the move was given up, and those units must not count beside the cash.
+ */
+export const carriedAfterEdit = (saved: Amounts, edited: Amounts, hasNext: boolean): number =>
+  edited.returnYen !== undefined && hasNext
+    ? saved.carriedOut
+    : Math.max(0, unitsLeftToCarry({ ...edited, carriedOut: 0 }));

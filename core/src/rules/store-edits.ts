@@ -1,7 +1,7 @@
 import type { Ledger, LedgerChange } from '../schemas/ledger';
 import { storedEntrySchema, storeSchema, type Corner, type StoredEntry } from '../schemas/store';
 import { localDay } from './calendar';
-import { cornerKey } from './corner';
+import { cornerKey, DEFAULT_CORNERS, haveSameRates } from './corner';
 import { nextStamp } from './ledger';
 import { LIMITS } from './limits';
 import { LedgerRefusal } from './refusal';
@@ -43,6 +43,22 @@ export const saveCorner = (
     },
     now
   );
+
+/** Saves the corner, unless the player has already given the store rates of its own for it. */
+export const offerCorner = (
+  ledger: Ledger,
+  storeId: string,
+  corner: Corner,
+  now: number
+): LedgerChange => {
+  const known = ledger.stores
+    .get(storeId)
+    ?.corners.find((other) => cornerKey(other) === cornerKey(corner));
+
+  return known && !haveSameRates(known, DEFAULT_CORNERS[known.gameType])
+    ? {}
+    : saveCorner(ledger, storeId, corner, now);
+};
 
 export const removeCorner = (ledger: Ledger, card: Card, now: number): LedgerChange => {
   if (storedBalance(ledger, card) !== 0) throw new LedgerRefusal({ code: 'cornerInUse' });

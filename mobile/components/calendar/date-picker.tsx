@@ -14,7 +14,7 @@ import { useFormats } from '@/i18n/formats';
 interface DatePickerProps extends FieldProps {
   value: string;
   onChange: (day: string) => void;
-  /** For a narrow field: no icon, and no year when it is this one. */
+  /** For a narrow field: no icon, and either the weekday or, if not this one, the year. */
   isCompact?: boolean;
   testID?: string;
 }
@@ -30,6 +30,7 @@ const DatePicker = ({
   const [shownMonth, setShownMonth] = useState<string>();
 
   const isThisYear = value.startsWith(String(new Date().getFullYear()));
+  const compactDate = isThisYear ? formats.shortDate(value) : value.replaceAll('-', '/');
 
   const handleSelect = (day: string): void => {
     setShownMonth(undefined);
@@ -41,7 +42,7 @@ const DatePicker = ({
       <PickerField
         {...field}
         icon={isCompact ? undefined : 'calendar-outline'}
-        value={isCompact && isThisYear ? formats.shortDate(value) : formats.date(value)}
+        value={isCompact ? compactDate : formats.date(value)}
         onPress={() => setShownMonth(monthOf(value))}
       />
       {shownMonth && (

@@ -5,7 +5,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import SessionForm, { type FormAction } from '@/components/session/session-form';
+import SessionForm from '@/components/session/session-form';
+import type { FormAction } from '@/components/session/use-session-actions';
 import { Text } from '@/components/ui/text';
 
 import { useAccount } from '@/hooks/use-account';
@@ -49,14 +50,18 @@ const RecordForm = ({
       play={record.play}
       cardHolder="author"
       onSave={handleSave}
-      describeError={(error) => describeApiFailure(t, error)}>
-      {author.id !== user?.id && (
-        <Text variant="note">{t('group.record.editNote', { name: author.displayName })}</Text>
+      describeError={(error) => describeApiFailure(t, error)}
+      renderExtra={() => (
+        <>
+          {author.id !== user?.id && (
+            <Text variant="note">{t('group.record.editNote', { name: author.displayName })}</Text>
+          )}
+          {lastEditor && (
+            <Text variant="note">{`${t('group.record.lastEditor')}: ${lastEditor.displayName}`}</Text>
+          )}
+        </>
       )}
-      {lastEditor && (
-        <Text variant="note">{`${t('group.record.lastEditor')}: ${lastEditor.displayName}`}</Text>
-      )}
-    </SessionForm>
+    />
   );
 };
 

@@ -1,4 +1,5 @@
 import { cornerKey, haveSameRates } from '@pachinko-ledger/core/rules/corner';
+import { hasPlayedSince } from '@pachinko-ledger/core/rules/session-start';
 import { saveCorner } from '@pachinko-ledger/core/rules/store-edits';
 import type { Corner, Store } from '@pachinko-ledger/core/schemas/store';
 import { useState, type ReactElement } from 'react';
@@ -8,7 +9,7 @@ import CornerSheet from '@/components/store/corner-sheet';
 import { CheckRow } from '@/components/ui/check-row';
 import { PickerField } from '@/components/ui/picker-field';
 
-import { commitOrReport } from '@/hooks/use-ledger';
+import { commitOrReport, useLedgerState } from '@/hooks/use-ledger';
 
 import { useFormats } from '@/i18n/formats';
 import { describeRates } from '@/i18n/rates';
@@ -19,13 +20,21 @@ interface CornerFieldProps {
   store: Store | undefined;
   /** Rates typed for a new session are the store's present ones; an old session's may not be. */
   isNew: boolean;
+  date: string;
 }
 
-const CornerField = ({ value, onChange, store, isNew }: CornerFieldProps): ReactElement => {
+const CornerField = ({ value, onChange, store, isNew, date }: CornerFieldProps): ReactElement => {
   const { t, i18n } = useTranslation();
   const formats = useFormats();
   const [isOpen, setIsOpen] = useState(false);
-  const [isKeptForStore, setIsKeptForStore] = useState(isNew);
+  const [isKeptForStore, setIsKeptForStore] = useState(false);
+
+  const handleOpen = (): void => {
+    const { ledger } = useLedgerState.getState();
+
+    setIsKeptForStore(isNew && store !== undefined && !hasPlayedSince(ledger, store.id, date));
+    setIsOpen(true);
+  };
 
   const handleSave = async (corner: Corner): Promise<void> => {
     if (store && isKeptForStore && !store.corners.some((known) => haveSameRates(known, corner))) {
@@ -43,7 +52,7 @@ const CornerField = ({ value, onChange, store, isNew }: CornerFieldProps): React
         label={t('store.rates')}
         icon="swap-horizontal"
         value={`${formats.corner(cornerKey(value))} · ${describeRates(t, value, i18n.language)}`}
-        onPress={() => setIsOpen(true)}
+        onPress={handleOpen}
         testID="pick-rates"
       />
       {isOpen && (

@@ -17,9 +17,10 @@ interface DetailFieldsProps {
   control: SessionControl;
   /** False where the carried units already show beside the amounts. */
   hasCarried: boolean;
+  isCounting: boolean;
 }
 
-const DetailFields = ({ control, hasCarried }: DetailFieldsProps): ReactElement => {
+const DetailFields = ({ control, hasCarried, isCounting }: DetailFieldsProps): ReactElement => {
   const { t } = useTranslation();
   const { gameType } = useWatch({ control, name: 'corner' });
   const { errors, defaultValues } = useFormState({ control });
@@ -68,6 +69,8 @@ const DetailFields = ({ control, hasCarried }: DetailFieldsProps): ReactElement 
           control={control}
           name="games"
           label={t(`editor.games.${gameType}`)}
+          readOnly={isCounting}
+          hint={isCounting ? t('editor.gamesCounted') : undefined}
           className="flex-1"
           testID="games"
         />

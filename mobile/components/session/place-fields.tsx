@@ -1,8 +1,9 @@
 import { cornerKey, cornerOf, haveSameRates } from '@pachinko-ledger/core/rules/corner';
-import { usualCorner } from '@pachinko-ledger/core/rules/session-start';
+import { presentCorner, usualCorner } from '@pachinko-ledger/core/rules/session-start';
+import { offerCorner } from '@pachinko-ledger/core/rules/store-edits';
 import type { Machine } from '@pachinko-ledger/core/schemas/machine';
 import type { GameType, PlaceRef } from '@pachinko-ledger/core/schemas/primitives';
-import type { Store } from '@pachinko-ledger/core/schemas/store';
+import type { Corner, Store } from '@pachinko-ledger/core/schemas/store';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import StorePicker from '@/components/picker/store-picker';
 import CornerField from '@/components/session/corner-field';
 import GameTypeChoice from '@/components/store/game-type-choice';
 
-import { useLedgerState } from '@/hooks/use-ledger';
+import { commitOrReport, useLedgerState } from '@/hooks/use-ledger';
 import { useStore } from '@/hooks/use-store';
 
 import type { SessionControl } from '@/forms/session-schema';
@@ -38,6 +39,9 @@ const PlaceFields = ({ control, isNew }: PlaceFieldsProps): ReactElement => {
 
   const storeCorner = ownStore?.corners.find((known) => cornerKey(known) === cornerKey(corner));
   const seen = useRef(storeCorner);
+  const typedCorner = useRef<Corner>(undefined);
+  // What the other game type held, so that a slip of the thumb is undone by tapping back.
+  const left = useRef<{ corner: Corner; machine: PlaceRef | null }>(undefined);
 
   // A new session follows a rate that is changed on the store's screen while it is open.
   useEffect(() => {
@@ -51,21 +55,41 @@ const PlaceFields = ({ control, isNew }: PlaceFieldsProps): ReactElement => {
   const takeUsualCorner = (storeId: string | undefined, gameType: GameType): void =>
     setCorner(usualCorner(useLedgerState.getState().ledger, storeId, gameType));
 
-  const handleStore = (chosen: Store | undefined): void => {
-    if (chosen && chosen.id !== store.value?.id) takeUsualCorner(chosen.id, corner.gameType);
-    store.onChange(refOf(chosen));
+  const handleRates = (typed: Corner): void => {
+    typedCorner.current = typed;
+    setCorner(typed);
   };
 
-  const handleMachine = (chosen: Machine | undefined): void => {
-    if (chosen && chosen.gameType !== corner.gameType)
-      takeUsualCorner(store.value?.id, chosen.gameType);
-    machine.onChange(refOf(chosen));
+  // Naming the store afterwards never replaces rates that were typed, or saved, without one.
+  const enterStore = (chosen: Store): void => {
+    const isTyped = typedCorner.current && haveSameRates(typedCorner.current, corner);
+
+    left.current = undefined;
+    if (!isNew) {
+      if (store.value) setCorner(presentCorner(chosen, corner));
+    } else if (isTyped && !store.value) {
+      void commitOrReport((ledger) => offerCorner(ledger, chosen.id, corner, Date.now()));
+    } else takeUsualCorner(chosen.id, corner.gameType);
+  };
+
+  const handleStore = (chosen: Store | undefined): void => {
+    if (chosen && chosen.id !== store.value?.id) enterStore(chosen);
+    store.onChange(refOf(chosen));
   };
 
   const handleGameType = (gameType: GameType): void => {
     if (gameType === corner.gameType) return;
-    takeUsualCorner(store.value?.id, gameType);
-    machine.onChange(null);
+    const back = left.current;
+
+    left.current = { corner, machine: machine.value };
+    if (back) setCorner(back.corner);
+    else takeUsualCorner(store.value?.id, gameType);
+    machine.onChange(back?.machine ?? null);
+  };
+
+  const handleMachine = (chosen: Machine | undefined): void => {
+    if (chosen && chosen.id !== machine.value?.id) handleGameType(chosen.gameType);
+    machine.onChange(refOf(chosen));
   };
 
   return (
@@ -88,7 +112,13 @@ const PlaceFields = ({ control, isNew }: PlaceFieldsProps): ReactElement => {
         gameType={corner.gameType}
         onChange={handleMachine}
       />
-      <CornerField value={corner} onChange={setCorner} store={ownStore} isNew={isNew} />
+      <CornerField
+        value={corner}
+        onChange={handleRates}
+        store={ownStore}
+        isNew={isNew}
+        date={date.value}
+      />
     </View>
   );
 };

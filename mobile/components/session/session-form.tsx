@@ -1,19 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { cornerKey } from '@pachinko-ledger/core/rules/corner';
-import { LedgerRefusal, type Shortfall } from '@pachinko-ledger/core/rules/refusal';
+import { carriesEverything } from '@pachinko-ledger/core/rules/session-start';
 import type { Play } from '@pachinko-ledger/core/schemas/session';
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import AmountFields from '@/components/session/amount-fields';
+import CarryAlong from '@/components/session/carry-along';
 import DetailFields from '@/components/session/detail-fields';
 import LiveSummary from '@/components/session/live-summary';
 import MemoFields from '@/components/session/memo-fields';
 import PlaceFields from '@/components/session/place-fields';
 import StoredFields, { type CardHolder } from '@/components/session/stored-fields';
 import TallyField from '@/components/session/tally-field';
+import { useSessionActions, type FormAction } from '@/components/session/use-session-actions';
 import StoredEntryDialog from '@/components/store/stored-entry-dialog';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -23,28 +24,29 @@ import { ScrollBody } from '@/components/ui/scroll-body';
 
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 
-import { sessionFormSchema, valuesOf } from '@/forms/session-schema';
-
-import { describeFailure } from '@/i18n/failure';
-
-import { showToast } from '@/lib/toast';
-
-/** Resolves to what leaves the screen, or to nothing if the player cancelled. Rejects on failure. */
-export type FormAction<Input> = (input: Input) => Promise<(() => void) | undefined>;
+import { sessionFormSchema, valuesOf, type SessionControl } from '@/forms/session-schema';
 
 interface SessionFormProps {
   title: string;
-  play: Play;
+  /** With an id where it is the player's own session. */
+  play: Play & { id?: string };
   isNew?: boolean;
+  /** Opened by "Next machine". */
+  isMovedTo?: boolean;
+  /** False only where it is known that no session took the units carried out. */
+  hasNext?: boolean;
+  /** While a tap log runs, the games are the counter's. */
+  isCounting?: boolean;
   cardHolder: CardHolder;
   onSave: FormAction<Play>;
   onMove?: FormAction<Play>;
-  onCountAgain?: FormAction<Play>;
+  onCount?: FormAction<Play>;
   onDelete?: FormAction<void>;
   /** Words a failure that is not the ledger's own, such as the server's. */
   describeError?: (error: unknown) => string;
+  renderLead?: (control: SessionControl) => ReactNode;
   /** Extra sections, and whether they hold unsaved changes. */
-  children?: ReactNode;
+  renderExtra?: (control: SessionControl) => ReactNode;
   isExtraDirty?: boolean;
 }
 
@@ -53,76 +55,36 @@ const SessionForm = ({
   title,
   play,
   isNew = false,
+  isMovedTo = false,
+  hasNext = true,
+  isCounting = false,
   cardHolder,
   onSave,
   onMove,
-  onCountAgain,
+  onCount,
   onDelete,
   describeError,
-  children,
+  renderLead,
+  renderExtra,
   isExtraDirty = false,
 }: SessionFormProps): ReactElement => {
   const { t } = useTranslation();
-  const [failure, setFailure] = useState<{ message?: string; shortfall?: Shortfall }>({});
   const [isCorrecting, setIsCorrecting] = useState(false);
-  const isBusy = useRef(false);
   const resolver = useMemo(() => zodResolver(sessionFormSchema(t)), [t]);
-  const { control, formState, handleSubmit, setError, clearErrors } = useForm({
-    defaultValues: valuesOf(play),
-    resolver,
-  });
+  const form = useForm({ defaultValues: valuesOf(play), resolver });
+  const { control, formState } = form;
   const releaseGuard = useLeaveGuard(formState.isDirty || isExtraDirty);
+  const { failure, run, submitTo, clearFailure } = useSessionActions(
+    form,
+    releaseGuard,
+    describeError
+  );
 
   const hasCarried = play.carriedIn + play.carriedOut > 0;
 
-  const showFailure = (error: unknown, typed: Play | void): void => {
-    const message = describeError?.(error) ?? describeFailure(t, error);
-    const reason = error instanceof LedgerRefusal ? error.reason : undefined;
-    const shortfall = reason?.code === 'storedShort' ? reason : undefined;
-    const isAboutThisCard =
-      typed &&
-      (reason?.code === 'storedNeedsStore' ||
-        (shortfall?.storeId === typed.store?.id && shortfall?.cornerKey === cornerKey(typed)));
-
-    if (isAboutThisCard) {
-      setError(
-        typed.investStored > 0 ? 'investStored' : 'deposit',
-        { message },
-        { shouldFocus: true }
-      );
-    }
-    setFailure({ message: isAboutThisCard ? undefined : message, shortfall });
-  };
-
-  const run = async <Input extends Play | void>(
-    action: FormAction<Input>,
-    input: Input
-  ): Promise<void> => {
-    // Stays set once the action is done, as the screen is then on its way out.
-    if (isBusy.current) return;
-    isBusy.current = true;
-    try {
-      const leave = await action(input);
-
-      isBusy.current = leave !== undefined;
-      if (leave) releaseGuard();
-      leave?.();
-    } catch (error) {
-      isBusy.current = false;
-      showFailure(error, input);
-    }
-  };
-
-  const submitTo = (action: FormAction<Play>): Promise<void> =>
-    handleSubmit(
-      (typed) => run(action, typed),
-      () => showToast(t('editor.checkFields'), 'error')
-    )();
-
   const handleCorrected = (): void => {
     setIsCorrecting(false);
-    setFailure({});
-    clearErrors(['investStored', 'deposit']);
+    clearFailure();
   };
 
   const footer = (
@@ -144,6 +106,8 @@ const SessionForm = ({
             variant="outline"
             label={t('editor.move')}
             accessibilityLabel={t('editor.moveLabel')}
+            // The second half of a double tap would record the carried units as lost.
+            isDisabled={isMovedTo && !formState.isDirty}
             onPress={() => submitTo(onMove)}
             testID="move-session"
           />
@@ -174,29 +138,30 @@ const SessionForm = ({
       }
       footer={footer}>
       <ScrollBody>
+        {renderLead?.(control)}
         <PlaceFields control={control} isNew={isNew} />
         <AmountFields control={control} hasCarried={hasCarried} />
+        {carriesEverything(play) && <CarryAlong control={control} saved={play} hasNext={hasNext} />}
+        <StoredFields control={control} holder={cardHolder} sessionId={play.id} />
         <MemoFields control={control} />
         {play.tally && <TallyField control={control} />}
-        {onCountAgain && (
+        {onCount && (
           <Button
             variant="soft"
             icon="grid-outline"
-            label={t('editor.countAgain')}
-            onPress={() => submitTo(onCountAgain)}
+            label={t(isMovedTo ? 'editor.countHere' : 'editor.countAgain')}
+            onPress={() => submitTo(onCount)}
             testID="count-again"
           />
         )}
-        {children}
-        <View>
-          <StoredFields control={control} holder={cardHolder} />
-          <DetailFields control={control} hasCarried={!hasCarried} />
-        </View>
+        {renderExtra?.(control)}
+        <DetailFields control={control} hasCarried={!hasCarried} isCounting={isCounting} />
       </ScrollBody>
       {isCorrecting && failure.shortfall && (
         <StoredEntryDialog
           card={failure.shortfall}
           action="setBalance"
+          isBeforeEdit
           onSaved={handleCorrected}
           onClose={() => setIsCorrecting(false)}
         />

@@ -5,6 +5,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import CardBalance from '@/components/session/card-balance';
 import UnitsField from '@/components/session/units-field';
 import StoredEntryDialog from '@/components/store/stored-entry-dialog';
 import { Button } from '@/components/ui/button';
@@ -15,19 +16,17 @@ import { useStore, useStoredBalance } from '@/hooks/use-store';
 
 import type { SessionControl } from '@/forms/session-schema';
 
-import { useFormats } from '@/i18n/formats';
-
 /** Whose card a session draws on: the player's, none (it was imported), or its author's. */
 export type CardHolder = 'player' | 'none' | 'author';
 
 interface StoredFieldsProps {
   control: SessionControl;
   holder: CardHolder;
+  sessionId: string | undefined;
 }
 
-const StoredFields = ({ control, holder }: StoredFieldsProps): ReactElement => {
+const StoredFields = ({ control, holder, sessionId }: StoredFieldsProps): ReactElement => {
   const { t } = useTranslation();
-  const formats = useFormats();
   const navigation = useNavigation();
   const [isSettingBalance, setIsSettingBalance] = useState(false);
   const [storeRef, corner] = useWatch({ control, name: ['store', 'corner'] });
@@ -54,9 +53,7 @@ const StoredFields = ({ control, holder }: StoredFieldsProps): ReactElement => {
       {holder === 'none' && <Text variant="caption">{t('editor.outsideStored')}</Text>}
       {card && (
         <View className="flex-row flex-wrap items-center gap-2">
-          <Text variant="figure" className="grow text-sm" testID="card-balance">
-            {t('editor.onCard', { units: formats.units(balance, gameType) })}
-          </Text>
+          <CardBalance control={control} card={card} balance={balance} sessionId={sessionId} />
           <View className="flex-row gap-2">
             <Button
               variant="soft"
@@ -79,6 +76,7 @@ const StoredFields = ({ control, holder }: StoredFieldsProps): ReactElement => {
         <StoredEntryDialog
           card={card}
           action="setBalance"
+          isBeforeEdit
           onSaved={handleClose}
           onClose={handleClose}
         />

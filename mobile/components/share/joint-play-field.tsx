@@ -1,17 +1,20 @@
 import { groupRights } from '@pachinko-ledger/core/rules/rights';
+import type { JointChoice } from '@pachinko-ledger/core/rules/share-choice';
 import type { JointPlay } from '@pachinko-ledger/core/schemas/api/joint-plays';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import SplitTable from '@/components/group/split-table';
+import LiveSplit from '@/components/share/live-split';
 import ParticipantList from '@/components/share/participant-list';
 import { Button } from '@/components/ui/button';
 import { Choice } from '@/components/ui/choice';
-import { Field } from '@/components/ui/field';
 
 import { useAccountId } from '@/hooks/use-account';
 import { useJointPlay, useRecentJointPlays } from '@/hooks/use-group-records';
 import type { ShareEditor } from '@/hooks/use-share-choice';
+
+import type { SessionControl } from '@/forms/session-schema';
 
 import { describeApiFailure } from '@/i18n/api-failure';
 import { useFormats } from '@/i18n/formats';
@@ -20,22 +23,39 @@ import { newId } from '@/lib/ids';
 
 interface JointPlayFieldProps {
   editor: ShareEditor;
-  date: string;
+  control: SessionControl;
+  sessionId: string;
 }
 
+/** Saving this sends the joint play anew, with the session's date and the participants ticked. */
+const sentAgain = ({ id, groupId, participants }: JointPlay): JointChoice => ({
+  id,
+  groupId,
+  participantIds: participants.map((person) => person.id),
+});
+
 /** Solo, a joint play that names the player, or a new one. */
-const JointPlayField = ({ editor, date }: JointPlayFieldProps): ReactElement | null => {
+const JointPlayField = ({
+  editor,
+  control,
+  sessionId,
+}: JointPlayFieldProps): ReactElement | null => {
   const { t } = useTranslation();
   const formats = useFormats();
   const accountId = useAccountId() ?? '';
   const { joint, tickedIds, chooseJoint } = editor;
   const [opened] = useState(joint);
   const [startId] = useState(newId);
+  // Stays on offer when the date changes, since the session stays attached to it.
+  const [picked, setPicked] = useState<JointPlay>();
+  const date = useWatch({ control, name: 'date' });
+  const [openedDate] = useState(date);
   const recent = useRecentJointPlays(date);
   const attached = useJointPlay(opened?.participantIds ? undefined : opened?.id);
 
   const known = new Map(
-    [...(recent.data ?? []), ...(attached.data ? [attached.data] : [])]
+    [picked, ...(recent.data ?? []), attached.data]
+      .filter((jointPlay) => jointPlay !== undefined)
       .filter(({ groupId }) => tickedIds.includes(groupId))
       .map((jointPlay) => [jointPlay.id, jointPlay])
   );
@@ -70,14 +90,24 @@ const JointPlayField = ({ editor, date }: JointPlayFieldProps): ReactElement | n
     chooseJoint({ id: startId, groupId, participantIds: [accountId] });
 
   const handleChoose = (value: string): void => {
+    setPicked(known.get(value));
     if (value === 'solo') chooseJoint(value);
     else if (value === 'start') startIn(hosts[0]?.id);
     else if (value === opened?.id) chooseJoint(opened);
     else chooseJoint({ id: value, groupId: known.get(value)?.groupId });
   };
 
-  const handleChangeParticipants = ({ id, groupId, participants }: JointPlay): void =>
-    chooseJoint({ id, groupId, participantIds: participants.map((person) => person.id) });
+  // A joint play that this session alone started moves with it when its date is corrected.
+  const isLeftBehind =
+    chosen?.starterId === accountId &&
+    !joint?.participantIds &&
+    chosen.date === openedDate &&
+    date !== openedDate &&
+    chosen.participants.find(({ id }) => id === accountId)?.sessionIds.join() === sessionId;
+
+  useEffect(() => {
+    if (isLeftBehind) chooseJoint(sentAgain(chosen));
+  }, [isLeftBehind, chosen, chooseJoint]);
 
   if (options.length === 1) return null;
   return (
@@ -114,15 +144,13 @@ const JointPlayField = ({ editor, date }: JointPlayFieldProps): ReactElement | n
       )}
       {chosen && !joint?.participantIds && (
         <>
-          <Field hint={t('group.joint.asShared')}>
-            <SplitTable {...chosen} />
-          </Field>
+          <LiveSplit key={chosen.id} jointPlay={chosen} control={control} sessionId={sessionId} />
           {chosen.starterId === accountId && (
             <Button
               variant="plain"
               size="small"
               label={t('group.joint.change')}
-              onPress={() => handleChangeParticipants(chosen)}
+              onPress={() => chooseJoint(sentAgain(chosen))}
               testID="change-participants"
             />
           )}

@@ -8,13 +8,16 @@ import { Text } from '@/components/ui/text';
 
 import type { ShareEditor } from '@/hooks/use-share-choice';
 
+import type { SessionControl } from '@/forms/session-schema';
+
 interface ShareFieldsProps {
   editor: ShareEditor;
-  date: string;
+  control: SessionControl;
+  sessionId: string;
 }
 
 /** The editor's destination checklist and joint play. */
-const ShareFields = ({ editor, date }: ShareFieldsProps): ReactElement | null => {
+const ShareFields = ({ editor, ...form }: ShareFieldsProps): ReactElement | null => {
   const { t } = useTranslation();
 
   if (editor.lock) return <Text variant="note">{t(`group.destinations.${editor.lock}`)}</Text>;
@@ -35,7 +38,7 @@ const ShareFields = ({ editor, date }: ShareFieldsProps): ReactElement | null =>
           />
         ))}
       </Field>
-      {editor.tickedIds.length > 0 && <JointPlayField editor={editor} date={date} />}
+      {editor.tickedIds.length > 0 && <JointPlayField editor={editor} {...form} />}
     </>
   );
 };

@@ -87,15 +87,16 @@ const CornerSheet = ({
     reset(valuesOf(among.find((corner) => cornerKey(corner) === key) ?? value));
 
   const handleSave = async (corner: Corner): Promise<void> => {
+    const verdict = judgeExchange(corner);
     const isConfirmed =
-      judgeExchange(corner) === 'usual' ||
+      verdict === 'usual' ||
       (await ask({
-        title: t('store.aboveLendTitle'),
-        message: t('store.aboveLendMessage', {
+        title: t(verdict === 'farBelowLend' ? 'store.farBelowLendTitle' : 'store.aboveLendTitle'),
+        message: t('store.unusualMessage', {
           lend: shownPrice(corner.lend),
           exchange: shownPrice(corner.exchange),
         }),
-        choices: [{ answer: 'use', label: t('store.aboveLendConfirm') }],
+        choices: [{ answer: 'use', label: t('store.unusualConfirm') }],
         cancelLabel: t('common.cancel'),
       }));
 

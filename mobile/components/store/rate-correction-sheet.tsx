@@ -2,7 +2,7 @@ import { cornerKey } from '@pachinko-ledger/core/rules/corner';
 import {
   correctRates,
   previewCorrection,
-  sessionsAtOtherRates,
+  suggestedRange,
 } from '@pachinko-ledger/core/rules/rate-correction';
 import { localDay } from '@pachinko-ledger/core/rules/calendar';
 import { totalsOf } from '@pachinko-ledger/core/rules/totals';
@@ -40,12 +40,9 @@ const RateCorrectionSheet = ({
   const formats = useFormats();
   const ledger = useLedgerState((state) => state.ledger);
   const [range, setRange] = useState(() => {
-    const dates = sessionsAtOtherRates(ledger, storeId, corner)
-      .map(({ date }) => date)
-      .sort();
     const today = localDay(new Date());
 
-    return { from: dates[0] ?? today, to: dates.at(-1) ?? today };
+    return suggestedRange(ledger, storeId, corner) ?? { from: today, to: today };
   });
 
   const correction = { storeId, corner, ...range };

@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { Text } from '@/components/ui/text';
 
 import { commitLedger } from '@/hooks/use-ledger';
 import { useStoredBalance } from '@/hooks/use-store';
@@ -32,6 +33,8 @@ export type StoredAction = keyof typeof ACTIONS;
 interface StoredEntryDialogProps {
   card: Card;
   action: StoredAction;
+  /** Opened from the editor, whose replay and deposit are applied only when it saves. */
+  isBeforeEdit?: boolean;
   onSaved: () => void;
   onClose: () => void;
 }
@@ -39,6 +42,7 @@ interface StoredEntryDialogProps {
 const StoredEntryDialog = ({
   card,
   action,
+  isBeforeEdit = false,
   onSaved,
   onClose,
 }: StoredEntryDialogProps): ReactElement => {
@@ -68,6 +72,7 @@ const StoredEntryDialog = ({
 
   return (
     <Dialog title={`${t(`store.${action}`)} · ${formats.corner(card.cornerKey)}`} onClose={onClose}>
+      {isBeforeEdit && <Text variant="note">{t('store.beforeEdit')}</Text>}
       <FormTextField
         isFigure
         autoFocus

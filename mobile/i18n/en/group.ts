@@ -92,7 +92,7 @@ export const group = {
     start: 'Start a joint play',
     with: 'With {{names}}',
     and: ', ',
-    asShared: 'From the records shared so far. It is updated after you save.',
+    asShared: 'With what you have typed, and what the others have shared so far.',
     present: 'Joint play (as saved)',
     group: 'Group',
     participants: 'Participants',

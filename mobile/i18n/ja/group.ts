@@ -95,7 +95,7 @@ export const group: typeof english = {
     start: 'ノリ打ちを始める',
     with: '{{names}}とノリ打ち',
     and: '・',
-    asShared: '共有済みの記録による金額です。保存すると更新されます。',
+    asShared: '入力中の金額と、仲間の共有済みの記録で計算しています。',
     present: 'ノリ打ち（保存済み）',
     group: 'グループ',
     participants: '参加者',

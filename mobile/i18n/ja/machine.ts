@@ -46,7 +46,7 @@ export const machine: typeof english = {
     add: 'メモ項目を追加',
     edit: 'メモ項目を編集',
     label: '項目名',
-    hint: 'この機種の収支入力に表示されます。',
+    hint: 'この機種の記録画面に表示されます。',
     type: '入力の種類',
     number: '数値',
     text: 'テキスト',

@@ -19,7 +19,7 @@ export const memo: typeof english = {
   unpublished: '公開をやめました。',
   browseTitle: '公開メモ',
   none: 'この機種の公開メモはまだありません。',
-  more: 'もっと見る',
+  more: 'さらに表示',
   downloads_one: 'ダウンロード{{count, number}}件',
   downloads_other: 'ダウンロード{{count, number}}件',
   mark: {

@@ -10,7 +10,7 @@ export const settings: typeof english = {
   theme: { label: 'テーマ', system: '自動', light: 'ライト', dark: 'ダーク' },
   link: {
     Stores: { title: '貯玉・貯メダルとレート', hint: '店舗ごとの残高、貸出・交換レート' },
-    Machines: { title: '機種のカスタマイズ', hint: 'カウンターのボタンとメモ項目' },
+    Machines: { title: '機種のカスタマイズ', hint: 'カウントボタンとメモ項目' },
     Import: { title: 'CSVの取り込み', hint: 'ほかのアプリや表計算から引っ越し' },
     Backup: { title: 'バックアップと復元', hint: '全データを1つのファイルに保存' },
     About: { title: 'このアプリについて', hint: 'バージョン、データの出典、ライセンス' },

@@ -7,7 +7,7 @@ export const store: typeof english = {
   gone: 'この店舗は見つかりません。',
   rates: 'レート',
   corner: 'コーナー',
-  lend: '貸し',
+  lend: '貸出',
   exchange: '交換率',
   par: '等価',
   lendAs: '{{rate}}貸し',
@@ -29,9 +29,11 @@ export const store: typeof english = {
   eachWorth: { slot: '1枚 {{price}}円', pachinko: '1玉 {{price}}円' },
   keepForStore: '今後も{{store}}でこのレートを使う',
   pastUnchanged: '過去の記録のレートは変わりません。',
-  aboveLendTitle: '交換が貸しを上回っています',
-  aboveLendMessage: '貸し{{lend}}円に対して交換が{{exchange}}円です。このまま使いますか？',
-  aboveLendConfirm: 'このレートを使う',
+  aboveLendTitle: '交換単価が貸出単価を上回っています',
+  farBelowLendTitle: '交換単価が低すぎませんか？',
+  unusualMessage:
+    '貸出{{lend}}円に対して交換が{{exchange}}円です。数字と入力方法を確認してください。',
+  unusualConfirm: 'このレートを使う',
   addCorner: 'コーナーを追加',
   removeCorner: '{{corner}}を削除',
   removeCornerTitle: '{{corner}}を削除しますか？',
@@ -42,6 +44,8 @@ export const store: typeof english = {
   setBalance: '残高を入力',
   balanceNow: 'カードの残高',
   balanceRecorded: '記録上の残高 {{units}}',
+  beforeEdit:
+    '入力中の再プレイや預け入れを含めない残高を入れてください。その分は保存時に反映されます。',
   cashOut: '景品交換',
   cashOutAmount: '引き出す数',
   history: '貯玉・貯メダルの履歴',
@@ -66,7 +70,8 @@ export const store: typeof english = {
   fault: {
     notNumber: 'レートを数字で入力してください。',
     notPositive: '0より大きい値を入力してください。',
-    pastLimit: 'レートは両側とも100,000までです。値か小数の桁を減らしてください。',
-    slip: '貸しの2倍を超えています。数字と入力方法を確認してください。',
+    pastLimit:
+      '枚数・玉数と金額は、どちらも100,000までです。数字を小さくするか、小数の桁を減らしてください。',
+    slip: '貸出単価の2倍を超えています。数字と入力方法を確認してください。',
   },
 };

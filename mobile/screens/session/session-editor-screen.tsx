@@ -1,15 +1,20 @@
 import { unitsLeftToCarry } from '@pachinko-ledger/core/rules/session-start';
 import type { Play } from '@pachinko-ledger/core/schemas/session';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import SessionForm, { type FormAction } from '@/components/session/session-form';
+import MoveNotice from '@/components/session/move-notice';
+import SessionForm from '@/components/session/session-form';
+import UnfinishedMoveNotice from '@/components/session/unfinished-move-notice';
+import type { FormAction } from '@/components/session/use-session-actions';
 import ShareFields from '@/components/share/share-fields';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 
 import { useSessionEditor } from '@/hooks/use-session-editor';
 import { useShareChoice } from '@/hooks/use-share-choice';
+
+import type { SessionControl } from '@/forms/session-schema';
 
 import type { StackProps } from '@/navigation/routes';
 
@@ -32,6 +37,12 @@ const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>)
     );
   }
 
+  const isMovedTo = isNew && opened.previousId !== undefined;
+  const title = isMovedTo ? 'move' : isNew ? 'newTitle' : isFinishing ? 'finishTitle' : 'editTitle';
+
+  const openNextMachine = (previousId: string): void =>
+    navigation.replace('SessionEditor', { ...route.params, id: 'new', previousId });
+
   const saveThen = async (
     play: Play,
     leave: () => void,
@@ -43,7 +54,7 @@ const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>)
       ...play,
       ...shares.fieldsFor(present, isResumed),
       // While a tap log runs, the counts are the counter's.
-      ...(present.logId && { tally: present.tally }),
+      ...(present.logId && { tally: present.tally, games: present.games }),
       ...(isFinishing && !present.logId && { isInProgress: undefined }),
     }));
     if (!isSaved) return undefined;
@@ -54,15 +65,15 @@ const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>)
 
   const handleSave: FormAction<Play> = (play) =>
     saveThen(play, () =>
-      isFinishing ? navigation.popTo('Tabs', { screen: 'Ledger' }) : navigation.goBack()
+      route.params.isFinishing
+        ? navigation.popTo('Tabs', { screen: 'Ledger' })
+        : navigation.goBack()
     );
 
   const handleMove: FormAction<Play> = (play) =>
-    saveThen({ ...play, carriedOut: unitsLeftToCarry(play) }, () =>
-      navigation.replace('SessionEditor', { id: 'new', previousId: opened.id })
-    );
+    saveThen({ ...play, carriedOut: unitsLeftToCarry(play) }, () => openNextMachine(opened.id));
 
-  const handleCountAgain: FormAction<Play> = (play) =>
+  const handleCount: FormAction<Play> = (play) =>
     saveThen(
       play,
       () => navigation.popTo('Tabs', { screen: 'Count', params: { sessionId: opened.id } }),
@@ -75,19 +86,32 @@ const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>)
     return navigation.goBack;
   };
 
+  const renderLead = (control: SessionControl): ReactNode =>
+    isMovedTo ? (
+      <MoveNotice control={control} session={opened} />
+    ) : (
+      isNew && <UnfinishedMoveNotice onContinue={openNextMachine} />
+    );
+
   return (
     <SessionForm
-      title={t(isNew ? 'editor.newTitle' : isFinishing ? 'editor.finishTitle' : 'editor.editTitle')}
+      title={t(`editor.${title}`)}
       play={opened.logId ? { ...opened, tally: undefined } : opened}
       isNew={isNew || opened.isInProgress}
+      isMovedTo={isMovedTo}
+      hasNext={opened.nextId !== undefined}
+      isCounting={opened.logId !== undefined}
       cardHolder={opened.isOutsideStored ? 'none' : 'player'}
       onSave={handleSave}
       onMove={opened.nextId || staysInProgress ? undefined : handleMove}
-      onCountAgain={opened.tally && !opened.isInProgress ? handleCountAgain : undefined}
+      onCount={isMovedTo || (opened.tally && !opened.isInProgress) ? handleCount : undefined}
       onDelete={isNew ? undefined : handleDelete}
-      isExtraDirty={shares.isDirty}>
-      <ShareFields editor={shares} date={opened.date} />
-    </SessionForm>
+      renderLead={renderLead}
+      renderExtra={(control) => (
+        <ShareFields editor={shares} control={control} sessionId={opened.id} />
+      )}
+      isExtraDirty={shares.isDirty}
+    />
   );
 };
 
