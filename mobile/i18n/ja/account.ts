@@ -11,7 +11,7 @@ export const account: typeof english = {
     apple_unavailable: 'Appleでサインインを利用できません。時間をおいてお試しください。',
     local_only: 'この開発用サーバーには、同じパソコンからだけ接続できます。',
     forbidden: 'このグループでは、その操作をする権限がありません。',
-    not_record_only: '確率・設定・立ち回りを示す名前は公開できません。名前を変えてください。',
+    not_record_only: '機種の数値や打ち方にあたる名前は公開できません。名前を変更してください。',
     plan_required: '管理者を置くには、オーナーに権限付きグループのプランが必要です。',
     group_limit_reached: '参加できるグループ数の上限に達しています。',
     group_read_only: 'グループ数がプランの上限を超えているため、閲覧のみになっています。',
