@@ -16,7 +16,7 @@ import type { Store } from '@pachinko-ledger/core/schemas/store';
 
 import { NO_CONTENT, type Requester } from '@/api/client';
 
-import { ApiFailure } from '@/lib/api-failure';
+import { ApiFailure, failureCode } from '@/lib/api-failure';
 
 // These take their requester, which is bound to one account's token.
 
@@ -54,6 +54,15 @@ export const putStore = (
 
 export const deleteStore = (request: Requester, id: string): Promise<unknown> =>
   request(NO_CONTENT, { method: 'DELETE', url: `/me/stores/${id}` });
+
+export const isAccountDeleted = (request: Requester, id: string): Promise<boolean> =>
+  request(NO_CONTENT, { url: `/accounts/${id}` }).then(
+    () => false,
+    (error: unknown) => {
+      if (failureCode(error) === 'account_not_found') return true;
+      throw error;
+    }
+  );
 
 export const fetchChanges = (request: Requester, after: number): Promise<Changes> =>
   request(changesSchema, { url: '/changes', params: { after } });

@@ -256,3 +256,20 @@ test('private stores follow their account, and no other', async () => {
   await phone.start(friend).wake();
   assert.deepEqual(phone.sends(), []);
 });
+
+test('sessions and stores of an account that was deleted elsewhere are free for the next one', async () => {
+  const { phone, author, friend, groupId, seen } = await scene();
+  const [id, storeId] = [await phone.add([groupId]), randomUUID()];
+
+  await putStore(phone, storeId, {});
+  await phone.wake();
+  await phone.start(friend).wake();
+  assert.equal(phone.session(id)!.sharing!.accountId, author.id);
+
+  await author.ok('DELETE /me');
+  await phone.start(friend).wake();
+  assert.equal(phone.status(id), 'private');
+  await saveWithTicks(phone, id, { [groupId]: true });
+  assert.equal((await seen())[0].author.id, friend.id);
+  assert.deepEqual([...(await phoneOf(friend)).ledger.stores.keys()], [storeId]);
+});

@@ -1,6 +1,7 @@
 import { cursorOf, failShares, shareQueue } from '@pachinko-ledger/core/rules/share-queue';
 import { shareFailureOf, UNREACHABLE } from '@pachinko-ledger/core/rules/share-status';
 
+import { forgetDeletedAccounts } from '@/sync/deleted-accounts';
 import { pullPage } from '@/sync/pull-changes';
 import { sendSteps } from '@/sync/send-queue';
 import type { Schedule, SyncContext } from '@/sync/sync-context';
@@ -31,6 +32,7 @@ export interface QueueRunner {
 export const startQueueRunner = (options: RunnerOptions): QueueRunner => {
   const { accountId, ledger, schedule } = options;
   let isStopped = false;
+  let hasCheckedAccounts = false;
   let retries = 0;
   let cancelRetry: (() => void) | undefined;
   let cancelLook: (() => void) | undefined;
@@ -71,6 +73,9 @@ export const startQueueRunner = (options: RunnerOptions): QueueRunner => {
     };
 
     noticeNewWork();
+    if (!hasCheckedAccounts) {
+      await forgetDeletedAccounts(options).then(() => (hasCheckedAccounts = true), noteFailure);
+    }
     while (!isStopped && (await pullPage(options).catch(noteFailure)));
     for (const send of sendSteps(options)) {
       if (!isStopped) await send().then(restartRetries, noteFailure);

@@ -173,6 +173,41 @@ test('an untick beats a later edit from the author’s other phone, which keeps 
   assert.deepEqual([other.status(id), other.session(id)!.investYen], ['private', 1000]);
 });
 
+test('an untick that arrives after a later edit from the author’s other phone still holds', async () => {
+  const { phone, author, groupId, seen } = await scene();
+  const keptId = await createGroup(author);
+  const id = await phone.add([groupId, keptId]);
+
+  await phone.wake();
+  const other = await phoneOf(author);
+  await phone.edit(id, {}, [keptId]);
+  server.clock.advance(1000);
+  await other.edit(id, { investYen: 1000 });
+  await other.wake();
+  await phone.wake();
+
+  assert.deepEqual(await seen(), []);
+  assert.equal((await recordsIn(author, keptId))[0].play.investYen, 1000);
+});
+
+test('an edit does not undo an untick that its phone could not pull', async () => {
+  const { phone, author, groupId, seen } = await scene();
+  const id = await phone.add([groupId]);
+
+  await phone.wake();
+  const other = await phoneOf(author);
+  await phone.edit(id, {}, []);
+  await phone.wake();
+  server.clock.advance(1000);
+  await other.edit(id, { investYen: 1000 });
+  other.relay = (send, { method }) =>
+    method ? send() : Promise.reject(new ApiFailure('internal_error', 500));
+  await other.wake();
+
+  assert.deepEqual(await seen(), []);
+  assert.deepEqual([other.status(id), other.session(id)!.investYen], ['private', 1000]);
+});
+
 test('a read-only group refuses at once, the others take it, and Retry works later', async () => {
   const { phone, author, groupId, friendEdits, seen } = await scene();
 

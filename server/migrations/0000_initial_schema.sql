@@ -107,6 +107,7 @@ CREATE TABLE "sessions" (
 	"joint_play_id" uuid,
 	"created_at" bigint NOT NULL,
 	"updated_at" bigint NOT NULL,
+	"sent_at" bigint NOT NULL,
 	"destinations_at" bigint NOT NULL,
 	"capped_stamps" jsonb NOT NULL,
 	"last_editor_id" uuid,

@@ -127,6 +127,7 @@ const ROWS: Row[] = [
     expected: signedIn(),
     body: () => ({ product: 'adOff' }),
   },
+  { route: 'GET /accounts/{id}', expected: signedIn() },
   { route: 'GET /changes', expected: signedIn() },
   { route: 'GET /feed', expected: signedIn() },
   { route: 'PUT /me/stores/{id}', expected: signedIn(), id: randomUUID, body: () => storeBody() },
@@ -203,6 +204,7 @@ const attempt = (row: Row, scene: Scene, caller: ApiClient & { id: string }) => 
   const ids: Record<string, string> = {
     groups: scene.groupId,
     sessions: scene.sessionId,
+    accounts: scene.author.id,
     members: scene.author.id,
     templates: scene.templateId,
     'joint-plays': scene.jointPlayId,

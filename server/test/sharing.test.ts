@@ -111,7 +111,9 @@ test('the resend of a capped request does not beat what was written since', asyn
   await member.ok(own, authors);
   await owner.ok(`PUT ${record}`, editors);
   server.clock.advance(2 * DAY_MS);
-  assert.equal((await member.send(own, authors)).body.copy.play.investYen, 2000);
+  for (const resend of [authors, { ...authors, groupIds: [groupId, await createGroup(member)] }]) {
+    assert.equal((await member.send(own, resend)).body.copy.play.investYen, 2000);
+  }
 
   await member.ok(own, shareBody([groupId], edit(3000, future - 1)));
   assert.equal((await owner.send(`PUT ${record}`, editors)).body.copy.play.investYen, 3000);

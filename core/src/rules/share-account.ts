@@ -14,3 +14,12 @@ export const withoutAccount = (ledger: Ledger, accountId: string): LedgerChange 
       .map(({ id }) => id),
   },
 });
+
+/** The accounts besides `accountId` that anything in the ledger is shared or queued under. */
+export const otherAccountIds = (ledger: Ledger, accountId: string): string[] => {
+  const ids = new Set(ledger.cursors.keys());
+
+  ledger.removals.forEach((removal) => ids.add(removal.accountId));
+  ledger.sessions.forEach(({ sharing }) => sharing && ids.add(sharing.accountId));
+  return [...ids].filter((id) => id !== accountId);
+};

@@ -75,9 +75,18 @@ export const shareQueue = (ledger: Ledger, accountId: string): ShareQueue => {
 export const shareRequestOf = (session: SharedSession): ShareRequest => {
   const { sharing, jointPlayId, createdAt, updatedAt } = session;
   const { groupIds, afterDeletion } = sharing;
+  const keepsGroups = !sharing.hasNewGroups;
 
   return groupIds.length > 0
-    ? { groupIds, play: playOf(session), jointPlayId, afterDeletion, createdAt, updatedAt }
+    ? {
+        groupIds,
+        keepsGroups,
+        play: playOf(session),
+        jointPlayId,
+        afterDeletion,
+        createdAt,
+        updatedAt,
+      }
     : { groupIds, createdAt, updatedAt };
 };
 

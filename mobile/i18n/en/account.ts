@@ -19,6 +19,7 @@ const failure: Record<FailureCode, string> = {
   purchase_unavailable: 'Purchase is unavailable.',
   not_found: 'The server does not offer this. Update the app.',
   group_not_found: 'The group has ended, or you are no longer in it.',
+  account_not_found: 'That account has been deleted.',
   member_not_found: 'That person is no longer in the group.',
   session_not_found: 'This record was deleted or is no longer shared.',
   joint_play_not_found: 'This joint play was removed.',

@@ -20,6 +20,7 @@ export const account: typeof english = {
     purchase_unavailable: '現在、購入はできません。',
     not_found: 'サーバーがこの機能に対応していません。アプリを更新してください。',
     group_not_found: 'グループが削除されたか、メンバーではなくなっています。',
+    account_not_found: 'このアカウントは削除されています。',
     member_not_found: 'その人はもうグループにいません。',
     session_not_found: 'この記録は削除されたか、共有が解除されています。',
     joint_play_not_found: 'このノリ打ちは削除されています。',

@@ -67,22 +67,29 @@ export const withdrawShares = async (
     where id = ${author.id}`);
 };
 
-export const findCalendarCells = (
+/** As one JSON value: the driver takes longer over a month's rows than the query does. */
+export const findCalendarCells = async (
   db: Db,
   groupId: string,
   month: string
-): Promise<GroupCalendar['cells']> =>
-  db
+): Promise<GroupCalendar['cells']> => {
+  const cells = db
     .select({
       date: shares.date,
-      userId: shares.authorId,
-      sessionCount: count(),
-      balanceYen: sql`sum(${shares.balanceYen})`.mapWith(Number),
+      userId: sql`${shares.authorId}`.as('userId'),
+      sessionCount: count().as('sessionCount'),
+      balanceYen: sql`sum(${shares.balanceYen})`.as('balanceYen'),
     })
     .from(shares)
     .where(and(eq(shares.groupId, groupId), isInMonth(shares.date, month)))
     .groupBy(shares.date, shares.authorId)
-    .orderBy(shares.date, shares.authorId);
+    .as('cells');
+  const [row] = await db
+    .select({ all: sql<GroupCalendar['cells'] | null>`json_agg(cells order by date, "userId")` })
+    .from(cells);
+
+  return row?.all ?? [];
+};
 
 const editors = alias(users, 'editors');
 

@@ -6,9 +6,14 @@ import {
   nonceSchema,
   signInSchema,
 } from '@pachinko-ledger/core/schemas/api/account';
-import { userSchema } from '@pachinko-ledger/core/schemas/api/common';
+import { idParamsSchema, userSchema } from '@pachinko-ledger/core/schemas/api/common';
 
-import { deleteAccount, getAccount, renameAccount } from '../services/account-service';
+import {
+  deleteAccount,
+  getAccount,
+  renameAccount,
+  requireAccount,
+} from '../services/account-service';
 import {
   authMethods,
   issueNonce,
@@ -89,6 +94,21 @@ export const registerAccountRoutes = (api: Api, deps: Deps): void => {
     '/me',
     { schema: { summary: 'The signed-in account', response: { 200: userSchema, ...failures() } } },
     ({ callerId }) => getAccount(deps, callerId)
+  );
+
+  api.get(
+    '/accounts/:id',
+    {
+      schema: {
+        summary: 'Whether an account that a phone has used still exists',
+        params: idParamsSchema,
+        response: { ...NO_CONTENT, ...failures('account_not_found') },
+      },
+    },
+    async ({ params }, reply) => {
+      await requireAccount(deps, params.id);
+      reply.code(204);
+    }
   );
 
   api.patch(

@@ -21,6 +21,9 @@ export const getAccount = (storage: Storage, callerId: string): Promise<User> =>
     return { id, displayName };
   });
 
+export const requireAccount = (storage: Storage, id: string): Promise<void> =>
+  read(storage, async ({ db }) => void orRefuse(await findUser(db, id), 'account_not_found'));
+
 export const findAccountsNamed = (
   storage: Storage,
   name: string

@@ -43,7 +43,7 @@ export const grantPlan = (
 ): Promise<void> =>
   write(storage, async (writing) => {
     const expiresAt = new Date(writing.now.getTime() + days * DAY_MS);
-    orRefuse((await lockUsers(writing.db, [userId]))[0], 'member_not_found');
+    orRefuse((await lockUsers(writing.db, [userId]))[0], 'account_not_found');
 
     await upsertEntitlement(writing.db, { userId, product, status, expiresAt });
     await announceAccount(writing, userId);

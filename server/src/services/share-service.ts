@@ -28,6 +28,7 @@ const blankSession = (id: string, ownId: string, authorId: string): StoredSessio
   groupIds: [],
   jointPlayId: null,
   createdAt: 0,
+  sentAt: 0,
   destinationsAt: 0,
   position: 0,
   ...NEVER_STAMPED,
@@ -96,7 +97,7 @@ const recordedAfter = (
   if (!isShared) return { play: null, ...NO_EDITOR };
 
   const isKept =
-    current.play && (stamp <= current.updatedAt || isDeepStrictEqual(current.play, play));
+    current.play && (!play || stamp <= current.updatedAt || isDeepStrictEqual(current.play, play));
   return isKept ? {} : { play, ...NO_EDITOR };
 };
 
@@ -111,13 +112,21 @@ const applyShare = async (
   const { stored, current } = await loadOwnSession(writing, callerId, id);
   const isSharedAgain = request.afterDeletion === current.position && request.groupIds.length > 0;
 
-  const { updatedAt: stamp, cappedStamps } = settleStamp(current, callerId, request, writing.now);
-  if ((current.isDeleted && !isSharedAgain) || stamp < current.destinationsAt) {
+  // A resend is known by its version, as its destinations may have followed the server's since.
+  const version = { updatedAt: request.updatedAt, play: request.play };
+  const { updatedAt: stamp, cappedStamps } = settleStamp(current, callerId, version, writing.now);
+  const isLatest = stamp >= current.sentAt;
+  // A choice of groups holds against the author's later edit, unless that edit is no longer held.
+  const setsGroups =
+    (!stored || !request.keepsGroups) &&
+    stamp >= (current.play ? current.destinationsAt : current.sentAt);
+  if ((current.isDeleted && !isSharedAgain) || (!isLatest && !setsGroups)) {
     return { copy: toOwnCopy(current), refusals: [], isStale: true };
   }
 
-  const refusals = await refuseAdditions(writing, current, request.groupIds);
-  const groupIds = request.groupIds
+  const wantedIds = setsGroups ? request.groupIds : current.groupIds;
+  const refusals = await refuseAdditions(writing, current, wantedIds);
+  const groupIds = wantedIds
     .filter((wantedId) => !refusals.some(({ groupId }) => groupId === wantedId))
     .sort();
   const next: StoredSession = {
@@ -125,10 +134,11 @@ const applyShare = async (
     ...recordedAfter(current, request, stamp, groupIds.length > 0),
     isDeleted: false,
     groupIds,
-    jointPlayId: request.jointPlayId ?? null,
+    jointPlayId: isLatest ? (request.jointPlayId ?? null) : current.jointPlayId,
     createdAt: request.createdAt,
     updatedAt: Math.max(stamp, current.updatedAt),
-    destinationsAt: stamp,
+    sentAt: Math.max(stamp, current.sentAt),
+    destinationsAt: setsGroups ? stamp : current.destinationsAt,
     cappedStamps,
   };
 

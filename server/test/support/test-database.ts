@@ -53,11 +53,17 @@ export const createPostgresDatabase = async () => {
   };
 };
 
-/** On PostgreSQL when TEST_DATABASE_URL is set, else on PGlite in memory. */
-export const openTestDatabase = async (): Promise<Database> => {
-  if (!TEST_DATABASE_URL) return wrapPglite(await loadEmptyCluster());
+/** On PostgreSQL when TEST_DATABASE_URL is set, else on PGlite in memory. `dump` is loaded first. */
+export const openTestDatabase = async (dump?: string): Promise<Database> => {
+  if (!TEST_DATABASE_URL) {
+    const pglite = await loadEmptyCluster();
+    if (dump) await pglite.exec(dump);
+
+    return wrapPglite(pglite);
+  }
 
   const { url, drop } = await createPostgresDatabase();
+  if (dump) await queryPostgres(url, dump);
   const database = await openPostgresDatabase(url, 10);
 
   return { ...database, close: () => database.close().finally(drop) };

@@ -32,6 +32,7 @@ export const signInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignIn = z.infer<typeof signInSchema>;
 
 // GET /me → `userSchema`.
+// GET /accounts/:id → 204 while that account exists, else account_not_found.
 // POST /auth/sign-out → 204: revokes the token that it is sent with, and closes its sockets.
 
 /** DELETE /me. After `manual`, tell the user to stop using their Apple ID for the app in Settings. */

@@ -21,6 +21,7 @@ export const API_ERRORS = {
   not_found: [404, 'No such route'],
   /** Also the answer to anyone who is not a member. */
   group_not_found: [404, 'Group not found'],
+  account_not_found: [404, 'Account not found'],
   member_not_found: [404, 'Member not found'],
   session_not_found: [404, 'Session not found'],
   joint_play_not_found: [404, 'Joint play not found'],

@@ -22,6 +22,8 @@ export const shareRequestSchema = z
   .object({
     /** The whole list. Empty unshares everywhere, and the server forgets what was recorded. */
     groupIds: z.array(idSchema).max(SERVER_LIMITS.destinations).refine(isDistinct, 'repeated'),
+    /** The author chose no destinations this time: the stored ones stay, so no untick is undone. */
+    keepsGroups: z.boolean().optional(),
     /** Left out when `groupIds` is empty. */
     play: playSchema.optional(),
     /** Counts in that joint play once its group is a destination and the author a participant. */

@@ -36,7 +36,9 @@ export const sessions = pgTable(
     jointPlayId: uuid('joint_play_id'),
     createdAt: wholeNumber('created_at').notNull(),
     updatedAt: wholeNumber('updated_at').notNull(),
-    /** The stamp of the author's last list of destinations. */
+    /** The stamp of the author's last request, which sets the joint play. */
+    sentAt: wholeNumber('sent_at').notNull(),
+    /** The stamp of the author's last choice of destinations. */
     destinationsAt: wholeNumber('destinations_at').notNull(),
     cappedStamps: jsonb('capped_stamps').$type<CappedStamp[]>().notNull(),
     lastEditorId: mentions('last_editor_id', () => users.id),
