@@ -1,13 +1,12 @@
 // The moments when counting touches the ledger. Each resolves to whether it was saved.
-import { localClockTime } from '@pachinko-ledger/core/rules/calendar';
 import {
   beginCounting,
   closeCounts,
   copyCounts,
   endTimeOnFinish,
+  sessionToCount,
 } from '@pachinko-ledger/core/rules/counted-session';
 import { editSession, saveSession } from '@pachinko-ledger/core/rules/session-save';
-import { newSession } from '@pachinko-ledger/core/rules/session-start';
 import type { MachineSetup } from '@pachinko-ledger/core/schemas/machine';
 import type { Session } from '@pachinko-ledger/core/schemas/session';
 
@@ -33,7 +32,7 @@ const editCounted = (id: string, edit: Edit): Promise<boolean> =>
 export const startCounting = (id: string): Promise<boolean> =>
   commitOrReport((ledger) => {
     const now = Date.now();
-    const session = { ...newSession(ledger, id, now), startTime: localClockTime(new Date(now)) };
+    const session = sessionToCount(ledger, id, now);
     const counting = beginCounting(session, setupOfSession(ledger, session), newId());
 
     return saveSession(ledger, { ...session, ...counting }, now);

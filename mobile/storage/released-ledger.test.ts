@@ -15,7 +15,9 @@ const recordsIn = (collection: string) =>
 test('a ledger stored by version 1 opens whole and takes new sessions', async () => {
   await AsyncStorage.multiSet(Object.entries(stored));
   const shownTotals: number[] = [];
-  const unsubscribe = useLedgerState.subscribe(({ timeline }) => shownTotals.push(timeline.totals.yen));
+  const unsubscribe = useLedgerState.subscribe(({ timeline }) =>
+    shownTotals.push(timeline.totals.yen)
+  );
 
   await launchLedger();
   unsubscribe();

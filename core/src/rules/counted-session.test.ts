@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import type { Session } from '../schemas/session';
-import { sampleId, sampleSession } from '../testing/samples';
-import { beginCounting, closeCounts, endTimeOnFinish } from './counted-session';
+import { ledgerWith, sampleId, sampleSession } from '../testing/samples';
+import { beginCounting, closeCounts, endTimeOnFinish, sessionToCount } from './counted-session';
 import { BUILT_IN_STATES, PRESETS } from './machine-presets';
 import { countCell, gamesCell } from './tap-replay';
 
@@ -50,4 +50,14 @@ test('Finish sets the end time today and past midnight, but not days later', () 
   assert.equal(endTimeOnFinish(session, moment(2, 1)), '01:05');
   assert.equal(endTimeOnFinish(ended, moment(2, 1)), '21:00');
   assert.equal(endTimeOnFinish(session, moment(4, 9)), undefined);
+});
+
+test('counting after a move that was left open takes its units, on that day only', () => {
+  const now = new Date(2026, 4, 1, 15).getTime();
+  const left = sampleSession({ outUnits: 800, carriedOut: 800, updatedAt: now - 60_000 });
+  const ledger = ledgerWith({ sessions: [left] });
+  const session = sessionToCount(ledger, sampleId(2), now);
+
+  assert.deepEqual([session.carriedIn, session.previousId, session.startTime], [800, left.id, '15:00']);
+  assert.equal(sessionToCount(ledger, sampleId(2), now + 86_400_000).carriedIn, 0);
 });

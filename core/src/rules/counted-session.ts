@@ -1,12 +1,22 @@
 // How a session goes into counting and out of it. Each rule gives the fields that change.
+import type { Ledger } from '../schemas/ledger';
 import type { MachineSetup } from '../schemas/machine';
 import type { Session } from '../schemas/session';
 import { localClockTime, localDay } from './calendar';
 import { totalGames } from './count-rate';
+import { newSession, sessionAfterMove, unfinishedMove } from './session-start';
 import { foldTally, trimTally, valuesOfTally } from './tally';
 import { gamesCell, type CellValues } from './tap-replay';
 
 const LONGEST_PLAY_MS = 16 * 3_600_000;
+
+/** What Start counts: the next machine of a move that was left open, else the last place used. */
+export const sessionToCount = (ledger: Ledger, id: string, now: number): Session => {
+  const previous = unfinishedMove(ledger, now);
+  const session = previous ? sessionAfterMove(previous, id, now) : newSession(ledger, id, now);
+
+  return { ...session, startTime: localClockTime(new Date(now)) };
+};
 
 /** Gives a session a new log. Games that were typed in the editor go to the first state. */
 export const beginCounting = (

@@ -1,5 +1,5 @@
+import { sessionToCount } from '@pachinko-ledger/core/rules/counted-session';
 import { buttonsOf, setupFor } from '@pachinko-ledger/core/rules/machine-presets';
-import { newSession } from '@pachinko-ledger/core/rules/session-start';
 import { sessionsOf, type Timeline } from '@pachinko-ledger/core/rules/timeline';
 import type { Session } from '@pachinko-ledger/core/schemas/session';
 import { useMemo, type ReactElement } from 'react';
@@ -13,6 +13,9 @@ import { Text } from '@/components/ui/text';
 
 import { useLedgerState } from '@/hooks/use-ledger';
 import { useSessionCaption } from '@/hooks/use-session-caption';
+import { useToday } from '@/hooks/use-today';
+
+import { useFormats } from '@/i18n/formats';
 
 import { usePalette } from '@/lib/use-palette';
 
@@ -37,11 +40,13 @@ interface SessionChooserProps {
 const SessionChooser = ({ inProgress, onChoose }: SessionChooserProps): ReactElement => {
   const { t } = useTranslation();
   const palette = usePalette();
+  const formats = useFormats();
+  const today = useToday();
   const captionOf = useSessionCaption();
   const ledger = useLedgerState((state) => state.ledger);
   const timeline = useLedgerState((state) => state.timeline);
 
-  const { machine, store, gameType } = useMemo(() => newSession(ledger, '', 0), [ledger]);
+  const { machine, store, gameType, carriedIn } = useMemo(() => sessionToCount(ledger, '', Date.parse(`${today}T12:00`)), [ledger, today]);
   const setup = setupFor(ledger.machines, machine, gameType);
   const buttons = buttonsOf(setup, setup.states[0]?.key ?? '').slice(0, PREVIEWED_BUTTONS);
 
@@ -69,6 +74,7 @@ const SessionChooser = ({ inProgress, onChoose }: SessionChooserProps): ReactEle
           <Text variant="label">{t('counter.startsAt')}</Text>
           <Text variant="heading">{machine?.name ?? t(`common.gameType.${gameType}`)}</Text>
           {store && <Text variant="note">{store.name}</Text>}
+          {carriedIn > 0 && <Text variant="note">{t('editor.unfinishedMove', { units: formats.units(carriedIn, gameType) })}</Text>}
         </View>
         <View className="flex-row flex-wrap gap-1.5">
           {buttons.map(({ key, name, color }) => (

@@ -19,7 +19,7 @@ export const store: typeof english = {
     prize: '{{amount}}{{unit}}{{prizeYen}}円',
   },
   style: {
-    per1000: '1,000円あたり',
+    per1000: '千円あたり',
     per100: '100円あたり',
     yenEach: '単価(円)',
     prize: '景品あたり',

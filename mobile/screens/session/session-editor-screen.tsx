@@ -53,8 +53,8 @@ const SessionEditorScreen = ({ navigation, route }: StackProps<'SessionEditor'>)
     const isSaved = await save((present) => ({
       ...play,
       ...shares.fieldsFor(present, isResumed),
-      // While a tap log runs, the counts are the counter's.
-      ...(present.logId && { tally: present.tally, games: present.games }),
+      // Where a tap log runs or ran, the counts are the counter's and the form never held them.
+      ...((present.logId ?? opened.logId) && { tally: present.tally, games: present.games }),
       ...(isFinishing && !present.logId && { isInProgress: undefined }),
     }));
     if (!isSaved) return undefined;
