@@ -33,6 +33,8 @@ const createWitness = () => {
   const answered = new Set<string>();
   const accepted = new Map<string, { stamp: number; note?: string }[]>();
   const deleted = new Set<string>();
+  /** Ticked again by a phone that knew of the deletion. Their stamps start afresh. */
+  const sharedAgain = new Set<string>();
   const faults: string[] = [];
   let isStormy = true;
 
@@ -43,6 +45,7 @@ const createWitness = () => {
     const sendAndRecord: TestPhone['relay'] = async (send, { url, data }) => {
       const id = /^\/sessions\/(.+)\/share$/.exec(url!)?.[1];
       if (!id) return send();
+      if (data.afterDeletion) sharedAgain.add(id);
 
       try {
         const reply = await send();
@@ -87,7 +90,7 @@ const createWitness = () => {
     };
   };
 
-  return { accepted, deleted, faults, accept, watch, calm: () => (isStormy = false) };
+  return { accepted, deleted, sharedAgain, faults, accept, watch, calm: () => (isStormy = false) };
 };
 
 for (const seed of SEEDS) {
@@ -197,6 +200,7 @@ for (const seed of SEEDS) {
         const acknowledged = (witness.accepted.get(id) ?? []).toSorted((a, b) => a.stamp - b.stamp);
         const last = acknowledged.at(-1);
 
+        if (witness.sharedAgain.has(id)) continue;
         assert.equal(state === 'deleted', witness.deleted.has(id), 'a delete beats any edit');
         if (state === 'deleted' || !last) continue;
         assert.equal(updatedAt, last.stamp, 'the last acknowledged write is the one held');
