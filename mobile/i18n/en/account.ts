@@ -10,7 +10,7 @@ const failure: Record<FailureCode, string> = {
   apple_unavailable: 'Sign in with Apple is unavailable. Try again later.',
   local_only: 'This development server answers its own computer only.',
   forbidden: 'Your role in this group does not allow this.',
-  not_record_only: 'A public memo cannot give odds, settings or advice. Rename those items.',
+  not_record_only: 'A public memo may only name what is counted or noted. Rename the other items.',
   plan_required: 'Admins need the owner to hold the permissioned-groups plan.',
   group_limit_reached: 'You are in as many groups as your plan allows.',
   group_read_only: 'The group is over your plan’s limit and is read-only.',

@@ -5,7 +5,7 @@ import { momentSchema } from './common';
 /** Every error code, with its HTTP status and English message. The app words its own by code. */
 export const API_ERRORS = {
   invalid_request: [400, 'The request is malformed or out of range'],
-  not_record_only: [400, 'A public memo may not give odds, settings or advice'],
+  not_record_only: [400, 'A public memo may only name what is counted or noted'],
   /** The only 401: the token is missing, unknown or revoked. Return to Sign-in. */
   unauthorized: [401, 'Sign in again'],
   apple_token_refused: [403, 'The Apple identity token was refused'],
