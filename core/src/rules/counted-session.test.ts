@@ -58,6 +58,9 @@ test('counting after a move that was left open takes its units, on that day only
   const ledger = ledgerWith({ sessions: [left] });
   const session = sessionToCount(ledger, sampleId(2), now);
 
-  assert.deepEqual([session.carriedIn, session.previousId, session.startTime], [800, left.id, '15:00']);
+  assert.deepEqual(
+    [session.carriedIn, session.previousId, session.startTime],
+    [800, left.id, '15:00']
+  );
   assert.equal(sessionToCount(ledger, sampleId(2), now + 86_400_000).carriedIn, 0);
 });

@@ -46,7 +46,10 @@ const SessionChooser = ({ inProgress, onChoose }: SessionChooserProps): ReactEle
   const ledger = useLedgerState((state) => state.ledger);
   const timeline = useLedgerState((state) => state.timeline);
 
-  const { machine, store, gameType, carriedIn } = useMemo(() => sessionToCount(ledger, '', Date.parse(`${today}T12:00`)), [ledger, today]);
+  const { machine, store, gameType, carriedIn } = useMemo(
+    () => sessionToCount(ledger, '', Date.parse(`${today}T12:00`)),
+    [ledger, today]
+  );
   const setup = setupFor(ledger.machines, machine, gameType);
   const buttons = buttonsOf(setup, setup.states[0]?.key ?? '').slice(0, PREVIEWED_BUTTONS);
 
@@ -74,7 +77,11 @@ const SessionChooser = ({ inProgress, onChoose }: SessionChooserProps): ReactEle
           <Text variant="label">{t('counter.startsAt')}</Text>
           <Text variant="heading">{machine?.name ?? t(`common.gameType.${gameType}`)}</Text>
           {store && <Text variant="note">{store.name}</Text>}
-          {carriedIn > 0 && <Text variant="note">{t('editor.unfinishedMove', { units: formats.units(carriedIn, gameType) })}</Text>}
+          {carriedIn > 0 && (
+            <Text variant="note">
+              {t('editor.unfinishedMove', { units: formats.units(carriedIn, gameType) })}
+            </Text>
+          )}
         </View>
         <View className="flex-row flex-wrap gap-1.5">
           {buttons.map(({ key, name, color }) => (

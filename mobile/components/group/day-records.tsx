@@ -13,7 +13,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { SectionBand } from '@/components/ui/section-band';
 import { Text } from '@/components/ui/text';
 
-import { useAccountId } from '@/hooks/use-account';
 import { useDayRecords } from '@/hooks/use-group-records';
 import { useLedgerState } from '@/hooks/use-ledger';
 
@@ -31,13 +30,12 @@ const DayRecords = ({ group, day, totals }: DayRecordsProps): ReactElement => {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
-  const accountId = useAccountId();
   const records = useDayRecords(group.id, day);
 
-  const handleOpen = ({ id, author }: GroupSession): void => {
-    const isInLedger = author.id === accountId && useLedgerState.getState().ledger.sessions.has(id);
+  const handleOpen = ({ id, ownId }: GroupSession): void => {
+    const isInLedger = ownId !== undefined && useLedgerState.getState().ledger.sessions.has(ownId);
 
-    if (isInLedger) navigation.navigate('SessionEditor', { id });
+    if (isInLedger) navigation.navigate('SessionEditor', { id: ownId });
     else navigation.navigate('GroupRecord', { groupId: group.id, sessionId: id });
   };
 
