@@ -4,6 +4,8 @@ import { monthGridCode } from '@/components/ui/deferred-month-grid';
 
 import { useLedgerState } from '@/state/ledger-state';
 
+import { afterPaint } from '@/lib/use-after-paint';
+
 let isStarted = false;
 
 const startOnceReady = (): void => {
@@ -19,5 +21,5 @@ export const finishStartUp = (): void => {
   laterCode.useModule.subscribe(startOnceReady);
   useLedgerState.subscribe(startOnceReady);
   startOnceReady();
-  requestAnimationFrame(() => setTimeout(() => void laterCode.load().then(monthGridCode.load)));
+  afterPaint(() => void laterCode.load().then(monthGridCode.load));
 };

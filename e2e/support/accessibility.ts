@@ -6,6 +6,8 @@ const CONTROLS =
 
 /** No WCAG fault, and every control a thumb wide and inside the screen. */
 export const expectAccessible = async (page: Page) => {
+  // A control is dimmed for a moment after a tap.
+  await expect(page.locator(':active')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
   const awkward = await page
     .locator(CONTROLS)

@@ -27,6 +27,10 @@
         content-visibility: hidden;
       }
     </style>
+    <script>
+      // Wakes the browser's storage while the app's code is still loading.
+      indexedDB.databases();
+    </script>
   </head>
   <body>
     <div id="root"></div>

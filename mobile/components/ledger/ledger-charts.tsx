@@ -15,6 +15,8 @@ import MonthlyChart from '@/components/chart/monthly-chart';
 import { unitsOfCorner } from '@/components/ledger/corner-units';
 import Segments from '@/components/ledger/segments';
 
+import { useAfterPaint } from '@/lib/use-after-paint';
+
 const RANGES = Object.keys(RANGE_MONTHS) as ChartRange[];
 const GUTTERS = 32;
 const WIDEST_PHONE = 480;
@@ -27,7 +29,7 @@ interface LedgerChartsProps {
   onRangeChange: (range: ChartRange) => void;
 }
 
-const LedgerCharts = ({
+const Charts = ({
   timeline,
   corner,
   today,
@@ -75,4 +77,11 @@ const LedgerCharts = ({
   );
 };
 
-export default memo(LedgerCharts);
+const DrawnCharts = memo(Charts);
+
+/** After a save the totals and the new row are drawn first, and the charts in the next frame. */
+const LedgerCharts = (props: LedgerChartsProps): ReactElement => (
+  <DrawnCharts {...props} timeline={useAfterPaint(props.timeline)} />
+);
+
+export default LedgerCharts;

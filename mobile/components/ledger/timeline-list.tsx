@@ -46,7 +46,7 @@ const TimelineList = ({ timeline, unit, header, empty, ref }: TimelineListProps)
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       initialNumToRender={9}
-      windowSize={5}
+      windowSize={3}
       onEndReached={() => setLimit(Math.min(limit, entries.length) + PAGE)}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"

@@ -96,7 +96,7 @@ const RateField = ({
           options={STYLES.map((style) => ({ value: style, label: t(`store.style.${style}`) }))}
           value={value.style}
           onChange={handleStyle}
-          className="w-40"
+          className="w-36"
           testID={`${side}-style`}
         />
       </View>

@@ -48,8 +48,6 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
   const appliedFilter = useDeferredValue(filter ?? NO_FILTER);
   const tests = useMemo(() => testsOf(appliedFilter), [appliedFilter]);
   const timeline = useNarrowedTimeline(tests);
-  // After a save the totals and the new row are drawn first, and the charts a moment later.
-  const chartTimeline = useDeferredValue(timeline);
   const isFiltered = tests.length > 0;
   const corners = unit === 'units' ? cornersByPlay(timeline.totals) : [];
   const corner = corners.find((key) => key === chosenCorner) ?? corners[0];
@@ -82,7 +80,7 @@ const LedgerScreen = ({ navigation }: TabProps<'Ledger'>): ReactElement => {
   const overview = (
     <>
       <LedgerSummary {...view} isFiltered={isFiltered} />
-      <LedgerCharts {...view} timeline={chartTimeline} range={range} onRangeChange={setRange} />
+      <LedgerCharts {...view} range={range} onRangeChange={setRange} />
       {timeline.months.length > 0 && <AdBanner />}
     </>
   );
