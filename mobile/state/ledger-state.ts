@@ -13,6 +13,8 @@ import { readCover, writeCover } from '@/storage/ledger-cover';
 import { hasDamage, loadLedger, NewerLedgerError, type Layout } from '@/storage/ledger-load';
 import { saveChange } from '@/storage/ledger-save';
 
+import { createTurns } from '@/lib/turns';
+
 export interface LedgerState {
   /**
    * `cover`: only the preferences and the timeline's totals and newest sessions are there yet.
@@ -38,14 +40,7 @@ const QUIET_MS = 400;
 
 let layout: Layout | undefined;
 let coverTimer: ReturnType<typeof setTimeout> | undefined;
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-const inTurn = <T>(work: () => Promise<T>): Promise<T> => {
-  const result = lastTurn.then(work);
-
-  lastTurn = result.catch(() => undefined);
-  return result;
-};
+const inTurn = createTurns();
 
 const renewCoverSoon = (): void => {
   const renew = async (): Promise<void> =>

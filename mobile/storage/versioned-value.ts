@@ -1,4 +1,7 @@
 import { disk } from '@/storage/disk';
+import { parseFields } from '@/storage/ledger-format';
+
+import { createTurns } from '@/lib/turns';
 
 export interface VersionedValue<Value> {
   /** Undefined when nothing usable is stored. Rejects when the disk cannot be read. */
@@ -7,40 +10,26 @@ export interface VersionedValue<Value> {
   write: (value: Value) => Promise<void>;
 }
 
-const parse = (text: string): { version?: unknown; value?: unknown } | null => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-};
-
 /** A small value outside the ledger. One that is unreadable or newer is set aside. */
 export const versionedValue = <Value>(
   key: string,
   version: number,
   hasShape: (value: unknown) => value is Value
 ): VersionedValue<Value> => {
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
 
   return {
     read: async () => {
-      await lastWrite;
-      const text = await disk.read(key);
+      const text = await inTurn(() => disk.read(key));
       if (text === undefined) return undefined;
 
-      const stored = parse(text);
+      const stored = parseFields(text);
       if (stored?.version === version && hasShape(stored.value)) return stored.value;
 
       await disk.write(`${key}:aside:${Date.now()}`, text);
       await disk.remove([key]);
       return undefined;
     },
-    write: (value) => {
-      const written = lastWrite.then(() => disk.write(key, JSON.stringify({ version, value })));
-
-      lastWrite = written.catch(() => undefined);
-      return written;
-    },
+    write: (value) => inTurn(() => disk.write(key, JSON.stringify({ version, value }))),
   };
 };

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/icon';
+import type { IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 
 interface PlaceRowProps {
@@ -36,9 +37,7 @@ const PlaceRow = ({
         onPress={() => onChoose()}
         testID="search-result"
         className="min-h-14 flex-1 flex-row items-center gap-3 py-2 pl-4 active:bg-muted">
-        <View className="h-10 w-10 items-center justify-center rounded-lg bg-muted">
-          <Icon name={icon} color="primary" />
-        </View>
+        <IconTile name={icon} />
         <View className="flex-1">
           <Text numberOfLines={3} className="font-medium">
             {name}

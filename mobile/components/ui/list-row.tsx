@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 
 const ROW = 'min-h-14 flex-row items-center gap-3 border-b border-border px-4 py-2';
@@ -29,11 +30,7 @@ export const ListRow = ({
 }: ListRowProps): ReactElement => {
   const content = (
     <>
-      {icon && (
-        <View className="h-10 w-10 items-center justify-center rounded-lg bg-muted">
-          <Icon name={icon} color="primary" />
-        </View>
-      )}
+      {icon && <IconTile name={icon} />}
       <View className="flex-1">
         <Text numberOfLines={1} className="font-medium">
           {title}
